@@ -1,0 +1,99 @@
+// Fields that follow from other records. Phone and server both work them out,
+// so they never queue a write of their own.
+import { toInstant } from '../days.js';
+import { isUnpaid, settlement } from '../invoices/balance.js';
+import { stampAfter } from './standing.js';
+
+const STANDING = { paid: 0, issued: 0, draft: 1 };
+
+function deriveVisit(set, id) {
+  const note = set.data('note', id);
+  const [invoice] = set
+    .where('invoice', 'appointmentId', id)
+    .filter(each => each.status !== 'void')
+    .sort(
+      (a, b) =>
+        STANDING[a.status] - STANDING[b.status] || (a.id < b.id ? -1 : 1),
+    );
+  set.amend('appointment', id, {
+    noteId: note ? id : null,
+    invoiceId: invoice?.id ?? null,
+    ...(note?.status === 'locked' && {
+      status: 'completed',
+      cancelReason: null,
+      start: note.visitAt ?? set.data('appointment', id).start,
+    }),
+  });
+}
+
+function cancelFutureVisits(set, patientId, now) {
+  for (const visit of set.where('appointment', 'patientId', patientId)) {
+    if (visit.status === 'booked' && visit.start > toInstant(now)) {
+      set.amend('appointment', visit.id, {
+        status: 'cancelled',
+        cancelReason: 'Patient deleted',
+      });
+    }
+  }
+}
+
+/** Undoes a deletion, as a new version that an old copy cannot overrule. */
+export function bringBack(set, patientId) {
+  const record = set.record('patient', patientId);
+  if (set.data('patient', patientId)?.archived) {
+    const updatedAt = stampAfter(record, 0);
+    const back = { archived: false, archivedAt: null, updatedAt };
+    set.put({ ...record, updatedAt, data: { ...record.data, ...back } });
+  }
+}
+
+// The live records of one type that these writes are, or point at.
+function touched(set, writes, type, field) {
+  const ids = writes.flatMap(write => [
+    write.type === type && write.id,
+    write.data?.[field],
+    set.data(write.type, write.id)?.[field],
+    set.original(write.type, write.id)?.data?.[field],
+  ]);
+  return [...new Set(ids)].filter(id => set.data(type, id));
+}
+
+const among = (writes, ...types) =>
+  writes.filter(write => types.includes(write.type));
+
+const touchedInvoices = (set, writes) =>
+  touched(set, among(writes, 'invoice', 'payment'), 'invoice', 'invoiceId');
+
+/** Brings up to date the balances and visits that these writes bear on. */
+export function deriveFrom(set, writes) {
+  for (const id of touchedInvoices(set, writes)) {
+    const payments = set.where('payment', 'invoiceId', id);
+    set.amend('invoice', id, settlement(set.data('invoice', id), payments));
+  }
+  const visiting = [
+    ...among(writes, 'appointment', 'invoice'),
+    ...among(writes, 'note').map(({ id }) => ({ type: 'appointment', id })),
+  ];
+  for (const id of touched(set, visiting, 'appointment', 'appointmentId')) {
+    deriveVisit(set, id);
+  }
+}
+
+/**
+ * A deleted patient owes nothing and has no visit ahead. Only the server sees
+ * to this: a phone could not take it back if the deletion were refused.
+ */
+export function settleDeletions(set, writes, now) {
+  for (const id of touchedInvoices(set, writes)) {
+    const invoice = set.data('invoice', id);
+    if (isUnpaid(invoice)) {
+      bringBack(set, invoice.patientId);
+    }
+  }
+  const booking = among(writes, 'patient', 'appointment');
+  for (const id of touched(set, booking, 'patient', 'patientId')) {
+    if (set.data('patient', id).archived) {
+      cancelFutureVisits(set, id, now);
+    }
+  }
+}

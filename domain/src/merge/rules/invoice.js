@@ -1,0 +1,76 @@
+import { dequal } from 'dequal';
+import { dayIn } from '../../days.js';
+import { frozenAtIssue } from '../../invoices/issue.js';
+import { invoiceTotals } from '../../invoices/totals.js';
+import { LIMITS } from '../../limits.js';
+import { RuleError } from '../../RuleError.js';
+
+const invalid = message => new RuleError('invalid', message);
+
+function withCheckedTotals(invoice, sent, practice) {
+  const vatRate = invoice.vatRate ?? (sent.vatMinor ? practice?.vatRate : 0);
+  const { subtotalMinor, ...totals } = invoiceTotals({
+    ...invoice,
+    vatRate: vatRate ?? 0,
+  });
+  if (invoice.discountMinor > subtotalMinor) {
+    throw invalid('discountMinor: The discount is more than the subtotal');
+  }
+  if (totals.totalMinor > LIMITS.amountMinor) {
+    throw invalid('totalMinor: The total is too large for one invoice');
+  }
+  for (const [name, minor] of Object.entries(totals)) {
+    if ((sent[name] ?? minor) !== minor) {
+      throw invalid(`${name}: The lines, discount and VAT rate make ${minor}`);
+    }
+  }
+  return { ...invoice, ...totals, vatRate: vatRate ?? 0 };
+}
+
+function issue(invoice, practice, { set, context, write, claimNumber }) {
+  if (!practice) {
+    throw new RuleError(
+      'missing_parent',
+      'Set up the practice before issuing an invoice',
+    );
+  }
+  if (!invoice.lines.length) {
+    throw invalid('lines: Add a line before issuing');
+  }
+  const frozen = frozenAtIssue(invoice, {
+    practice,
+    patient: set.data('patient', invoice.patientId),
+    issuedAt: invoice.issuedAt ?? dayIn(practice.timeZone, context.now),
+  });
+  claimNumber({ wasConfirmed: write.data.numberConfirmed === true });
+  return { ...invoice, ...frozen };
+}
+
+// Once issued, the only way on is to void.
+function mergeOntoIssued({ current, incoming, concurrent, report }) {
+  const { lines, discountMinor, totalMinor } = incoming;
+  if (
+    concurrent &&
+    !(dequal(lines, current.lines) && totalMinor === current.totalMinor)
+  ) {
+    report('invoiceReplaced', { lines, discountMinor, totalMinor });
+  }
+  if (incoming.status !== 'void' || current.status === 'void') {
+    return current;
+  }
+  const { status, voidReason, voidedAt } = incoming;
+  return { ...current, status, voidReason, voidedAt };
+}
+
+export function mergeInvoice(merge) {
+  const { current, incoming, newer, write, set, context } = merge;
+  if (current && current.status !== 'draft') {
+    return mergeOntoIssued(merge);
+  }
+  const practice = set.data('practitioner', context.practitionerId);
+  const invoice = withCheckedTotals(incoming, write.data, practice);
+  if (invoice.status !== 'draft') {
+    return issue(invoice, practice, merge);
+  }
+  return newer ? { ...invoice, number: null } : current;
+}

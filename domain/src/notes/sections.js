@@ -1,0 +1,23 @@
+export const SECTIONS = [
+  { key: 'subjective', title: 'Subjective', required: true },
+  { key: 'objective', title: 'Objective', required: true },
+  { key: 'assessment', title: 'Assessment', required: true },
+  { key: 'plan', title: 'Plan', required: true },
+  { key: 'evaluation', title: 'Evaluation', required: false },
+];
+
+/** Whether text, a list or a set of findings holds anything at all. */
+export function hasContent(value) {
+  if (typeof value === 'string') {
+    return value.trim() !== '';
+  }
+  return value === true || Object.values(value ?? {}).some(hasContent);
+}
+
+const isFilled = (note, key) =>
+  hasContent(note[key]) ||
+  (key === 'objective' && hasContent(note.footFindings));
+
+/** The sections that must be filled in before the note can be locked. */
+export const missingSections = note =>
+  SECTIONS.filter(({ key, required }) => required && !isFilled(note, key));

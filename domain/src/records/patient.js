@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import * as field from '../fields.js';
+import { LIMITS } from '../limits.js';
+
+const { optional, withDefault, text } = field;
+
+const emailOrBlank = z.preprocess(
+  given => (given === '' ? null : given),
+  field.email.nullable(),
+);
+
+export const patient = z.object({
+  firstName: field.personName,
+  lastName: field.personName,
+  dob: field.day,
+  phone: optional(text(LIMITS.name)),
+  email: optional(emailOrBlank),
+  address: field.requiredText(LIMITS.address, 'Enter an address'),
+  postcode: field.postcode,
+  gpName: optional(text(LIMITS.line)),
+  alerts: withDefault(field.list(text(LIMITS.line)), []),
+  // Keyed by alert: which allergy, which anticoagulant.
+  alertDetails: withDefault(
+    z.record(text(LIMITS.line), text(LIMITS.address)),
+    {},
+  ),
+  // No alerts and no date here means "Not asked", never "None".
+  alertsAskedAt: optional(field.instant),
+  medicalHistory: optional(text(LIMITS.noteText)),
+  medication: optional(text(LIMITS.noteText)),
+  historyReviewedAt: optional(field.instant),
+  footRisk: optional(field.oneOf(['low', 'moderate', 'high', 'active'])),
+  // Each consent's date is that of its last change, given or withdrawn. Its
+  // `By` names someone acting for the patient, and is null for the patient.
+  consentTreatment: field.flag,
+  consentTreatmentAt: optional(field.instant),
+  consentTreatmentBy: optional(text(LIMITS.line)),
+  consentMessaging: field.flag,
+  consentMessagingAt: optional(field.instant),
+  consentMessagingBy: optional(text(LIMITS.line)),
+  carerName: optional(text(LIMITS.line)),
+  carerPhone: optional(text(LIMITS.name)),
+  carerEmail: optional(emailOrBlank),
+  carerGetsMessages: field.flag,
+  carerGetsInvoices: field.flag,
+  accessNotes: optional(text(LIMITS.shortText)),
+  recallWeeks: optional(field.wholeNumber(1, 104)),
+  archived: field.flag,
+});
+
+/** Why a date of birth cannot be right, or null if it can. */
+export function birthDateProblem(dob, today) {
+  if (dob >= today) {
+    return 'The date of birth must be in the past';
+  }
+  const earliest = `${Number(today.slice(0, 4)) - 120}${today.slice(4)}`;
+  return dob < earliest ? 'The date of birth is over 120 years ago' : null;
+}
+
+export const fullName = person => `${person.firstName} ${person.lastName}`;
