@@ -1,0 +1,25 @@
+import { createClient } from './client.js';
+
+/** Every call that the app makes to its server. */
+export function createBackend(options) {
+  const call = createClient(options);
+  const post = (url, data, more) =>
+    call({ method: 'post', url, data, ...more });
+
+  return {
+    requestCode: email => post('/auth/code', { email }, { open: true }),
+    createSession: (email, code) =>
+      post('/auth/session', { email, code }, { open: true, expects: 'token' }),
+    endSession: () =>
+      call({ method: 'delete', url: '/auth/session', timeout: 5000 }),
+    endOtherSessions: () =>
+      call({ method: 'delete', url: '/auth/other-sessions' }),
+
+    pull: since =>
+      call({ url: '/sync', params: { since }, expects: 'records' }),
+    push: writes => post('/sync', { writes }, { expects: 'results' }),
+
+    createPaymentLink: invoiceId =>
+      post(`/invoices/${invoiceId}/payment-link`, {}, { expects: 'url' }),
+  };
+}

@@ -1,0 +1,9 @@
+import { useSelector } from 'react-redux';
+
+export const useSession = () => useSelector(state => state.session);
+
+/** The practitioner's record. Never null past Practice Setup. */
+export const usePractice = () => useSelector(state => state.session.practice);
+
+/** One value from the state of sync, such as `sync => sync.online`. */
+export const useSyncStatus = select => useSelector(state => select(state.sync));

@@ -1,0 +1,90 @@
+// The queue of writes that the server has yet to take.
+import { LIMITS } from '@footround/domain/limits';
+import { toWire } from '@footround/domain/merge/writes';
+import { TYPE_NAMES } from '@footround/domain/records/types';
+import { findRecords, tableOf } from './tables.js';
+
+// Parents go first. A patient's deletion goes last, after what settles it.
+function rankOf({ type, data }, base) {
+  const deletion = type === 'patient' && data.archived && base;
+  return deletion ? TYPE_NAMES.length : TYPE_NAMES.indexOf(type);
+}
+
+/** Queues local changes. The first one notes the copy that the server has. */
+export async function enqueue(sql, changes) {
+  for (const { record, before } of changes) {
+    const { type, id } = record;
+    const [queued] = await sql(
+      'SELECT base, serverCopy FROM outbox WHERE type = ? AND id = ?',
+      [type, id],
+    );
+    const { base, serverCopy } = queued ?? {
+      base: before?.updatedAt ?? null,
+      serverCopy: before ? JSON.stringify(toWire(before)) : null,
+    };
+    const removedAt = record.deleted ? record.updatedAt : null;
+    await sql(
+      `REPLACE INTO outbox (type, id, rank, base, removedAt, serverCopy)
+       VALUES (?, ?, ?, ?, ?, ?)`,
+      [type, id, rankOf(record, base), base, removedAt, serverCopy],
+    );
+  }
+}
+
+/** Queues all that the phone holds, for a server that was restored. */
+export async function enqueueEverything(sql) {
+  for (const [rank, type] of TYPE_NAMES.entries()) {
+    // The server gets card payments back from the gateway.
+    const ours = type === 'payment' ? "method != 'card'" : 'true';
+    await sql(
+      `INSERT OR IGNORE INTO outbox (type, id, rank, base)
+       SELECT ?, id, ?, updatedAt FROM ${tableOf(type)}
+       WHERE ${ours} ORDER BY updatedAt`,
+      [type, rank],
+    );
+  }
+}
+
+/** Each entry with its `record` as it stands on the phone. */
+export async function withRecords(sql, entries) {
+  const records = new Map();
+  for (const type of new Set(entries.map(entry => entry.type))) {
+    const ids = entries.filter(each => each.type === type).map(({ id }) => id);
+    for (const record of await findRecords(sql)(type, 'id', ids)) {
+      records.set(`${type}/${record.id}`, record);
+    }
+  }
+  return entries.map(entry => {
+    const { type, id, removedAt } = entry;
+    const removal = { type, id, updatedAt: removedAt, deleted: true };
+    return { ...entry, record: records.get(`${type}/${id}`) ?? removal };
+  });
+}
+
+/** The next writes to send: as many as one request may hold. */
+export async function nextBatch(sql, deviceId) {
+  const entries = await sql(
+    `SELECT seq, type, id, base, removedAt FROM outbox
+     WHERE refusal IS NULL ORDER BY rank, seq LIMIT ?`,
+    [LIMITS.batchWrites],
+  );
+  const writes = [];
+  let size = 0;
+  for (const { record, base, seq } of await withRecords(sql, entries)) {
+    const write = { ...record, base, origin: { device: deviceId, seq } };
+    size += JSON.stringify(write).length;
+    if (writes.length && size > LIMITS.batchChars) {
+      break;
+    }
+    writes.push(write);
+  }
+  return writes;
+}
+
+export async function countOutbox(sql) {
+  const [counts] = await sql(
+    `SELECT count(*) - count(refusal) AS waiting, count(refusal) AS refused
+     FROM outbox`,
+  );
+  return counts;
+}

@@ -1,0 +1,7 @@
+import { recordTable } from './recordTable.js';
+
+export default [
+  recordTable('notes', ['patientId', 'status']),
+  recordTable('noteTemplates'),
+  recordTable('phraseLists'),
+];

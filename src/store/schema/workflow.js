@@ -1,0 +1,3 @@
+import { recordTable } from './recordTable.js';
+
+export default [recordTable('snoozes', ['until'])];

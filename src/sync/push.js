@@ -1,0 +1,13 @@
+/** Sends the queue until nothing waits. Resolves to whether any write went in. */
+export async function push(store, backend) {
+  let anyTaken = false;
+  for (;;) {
+    const writes = await store.sync.nextBatch();
+    if (!writes.length) {
+      return anyTaken;
+    }
+    const { results } = await backend.push(writes);
+    await store.sync.receiveResults(writes, results);
+    anyTaken ||= results.some(result => result.status !== 'rejected');
+  }
+}

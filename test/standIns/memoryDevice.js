@@ -1,0 +1,75 @@
+import { sqliteDriver } from './sqliteDriver.js';
+
+/** Secure storage, or key-value storage, in memory. */
+export function memoryStorage() {
+  const values = new Map();
+  return {
+    values,
+    get: async name => values.get(name) ?? null,
+    set: async (name, value) => {
+      values.set(name, value);
+    },
+    remove: async name => {
+      values.delete(name);
+    },
+    keys: async () => [...values.keys()],
+  };
+}
+
+// A database outlives `close`, as its file would, and opens only with its key.
+function memoryDatabase() {
+  const files = new Map();
+  return {
+    files,
+    exists: async name => files.has(name),
+    async open({ name, key }) {
+      if (!files.has(name)) {
+        files.set(name, { key, driver: sqliteDriver() });
+      }
+      const file = files.get(name);
+      if (file.key !== key) {
+        throw new Error('file is not a database');
+      }
+      let open = true;
+      return {
+        execute: async (sql, params) => {
+          if (!open) {
+            throw new Error('database is closed');
+          }
+          return file.driver.execute(sql, params);
+        },
+        close: async () => {
+          open = false;
+        },
+      };
+    },
+    remove: async name => {
+      files.delete(name);
+    },
+  };
+}
+
+function memoryConnectivity() {
+  const listeners = new Set();
+  const connectivity = {
+    online: true,
+    subscribe(listener) {
+      listeners.add(listener);
+      listener(connectivity.online);
+      return () => listeners.delete(listener);
+    },
+    set(online) {
+      connectivity.online = online;
+      listeners.forEach(listener => listener(online));
+    },
+  };
+  return connectivity;
+}
+
+/** A phone's device interfaces, in memory. Reuse one to restart the app. */
+export const memoryDevice = () => ({
+  secureStorage: memoryStorage(),
+  keyValue: memoryStorage(),
+  database: memoryDatabase(),
+  connectivity: memoryConnectivity(),
+});
