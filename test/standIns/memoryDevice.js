@@ -1,3 +1,5 @@
+import { memoryReminders } from './memoryReminders.js';
+import { memorySharing } from './memorySharing.js';
 import { sqliteDriver } from './sqliteDriver.js';
 
 /** Secure storage, or key-value storage, in memory. */
@@ -66,10 +68,48 @@ function memoryConnectivity() {
   return connectivity;
 }
 
+function memoryHaptics() {
+  const played = [];
+  return {
+    played,
+    success: () => {
+      played.push('success');
+    },
+    warning: () => {
+      played.push('warning');
+    },
+  };
+}
+
+// The user cancels the picker, unless `choose` has named their next file.
+function memoryFiles() {
+  let chosen = null;
+  const files = {
+    failure: null,
+    choose(name, contents) {
+      const body = Buffer.from(contents);
+      chosen = { name, size: body.length, body };
+    },
+    async pickCsv() {
+      if (files.failure) {
+        throw files.failure;
+      }
+      const file = chosen;
+      chosen = null;
+      return file;
+    },
+  };
+  return files;
+}
+
 /** A phone's device interfaces, in memory. Reuse one to restart the app. */
-export const memoryDevice = () => ({
+export const memoryDevice = ({ platform = 'ios' } = {}) => ({
   secureStorage: memoryStorage(),
   keyValue: memoryStorage(),
   database: memoryDatabase(),
   connectivity: memoryConnectivity(),
+  sharing: memorySharing(platform),
+  reminders: memoryReminders(platform),
+  haptics: memoryHaptics(),
+  files: memoryFiles(),
 });
