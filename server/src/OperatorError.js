@@ -1,0 +1,4 @@
+/** Stops a command, with a message for whoever hosts the server. */
+export class OperatorError extends Error {
+  name = 'OperatorError';
+}

@@ -1,0 +1,53 @@
+import knex from 'knex';
+import pg from 'pg';
+import { isPostgresUrl } from '../settings.js';
+
+// Counters and times are far under 2^53, so both engines give them as numbers.
+const getTypeParser = (type, format) =>
+  type === pg.types.builtins.INT8
+    ? Number
+    : pg.types.getTypeParser(type, format);
+
+const postgres = connectionString => ({
+  client: 'pg',
+  connection: {
+    connectionString,
+    types: { getTypeParser },
+    keepAlive: true,
+    connectionTimeoutMillis: 5000,
+    // An instance that vanishes mid-write must not keep its account locked.
+    idle_in_transaction_session_timeout: 60_000,
+  },
+  pool: { min: 0, max: 10 },
+});
+
+// One connection: inside a transaction, a query made outside it would wait for ever.
+const sqlite = filename => ({
+  client: 'better-sqlite3',
+  connection: { filename },
+  useNullAsDefault: true,
+  pool: {
+    min: 1,
+    max: 1,
+    afterCreate(connection, done) {
+      connection.pragma('synchronous = FULL');
+      connection.pragma('foreign_keys = ON');
+      connection.pragma('secure_delete = ON');
+      done();
+    },
+  },
+});
+
+export const isPostgres = db => db.client.dialect === 'postgresql';
+
+/** A Knex instance for a postgres:// URL or the path of a SQLite file. */
+export function connect(databaseUrl, logger) {
+  const warn = message => logger?.warn(String(message).split('\n')[0]);
+  return knex({
+    ...(isPostgresUrl(databaseUrl) ? postgres : sqlite)(databaseUrl),
+    acquireConnectionTimeout: 30_000,
+    // Keeps the values of a failed query out of its error.
+    compileSqlOnError: false,
+    log: { warn, error: warn, deprecate: warn },
+  });
+}

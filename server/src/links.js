@@ -1,0 +1,14 @@
+/**
+ * An invoice's public links. The token is derived, not drawn, so a link that
+ * was sent still opens after a restore, once the phone has put its invoice back.
+ */
+export function createLinks(publicUrl, keys) {
+  const token = (practitionerId, invoiceId) =>
+    keys.sign('invoice link', [practitionerId, invoiceId]);
+  const payUrl = (practitionerId, invoiceId) =>
+    `${publicUrl}/pay/${token(practitionerId, invoiceId)}`;
+  const pdfUrl = (practitionerId, invoiceId) =>
+    `${payUrl(practitionerId, invoiceId)}/invoice.pdf`;
+
+  return { token, payUrl, pdfUrl };
+}

@@ -1,0 +1,33 @@
+import nodemailer from 'nodemailer';
+import { HttpError } from './http/HttpError.js';
+import { isLoopback } from './settings.js';
+
+const TIMEOUT_MS = 10_000;
+
+export function createMailer({ smtpUrl, mailFrom }) {
+  const local = isLoopback(new URL(smtpUrl));
+  const transport = nodemailer.createTransport(
+    {
+      url: smtpUrl,
+      requireTLS: !local,
+      ignoreTLS: local,
+      dnsTimeout: TIMEOUT_MS,
+      connectionTimeout: TIMEOUT_MS,
+      greetingTimeout: TIMEOUT_MS,
+      socketTimeout: TIMEOUT_MS,
+    },
+    { from: mailFrom },
+  );
+
+  return {
+    send: message =>
+      transport.sendMail(message).catch(cause => {
+        throw new HttpError(
+          503,
+          'mail_unavailable',
+          'The server couldn’t send the e-mail. Check the address, and try again in a few minutes.',
+          { cause },
+        );
+      }),
+  };
+}

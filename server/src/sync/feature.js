@@ -1,0 +1,27 @@
+import { LIMITS } from '@footround/domain/limits';
+import { z } from 'zod';
+import { jsonBody, readInput } from '../http/input.js';
+import { pull } from './pull.js';
+import { push } from './push.js';
+
+// Each write is checked by the merge, so that a bad one is rejected alone.
+const batch = z.object({ writes: z.custom(Array.isArray, 'Give a list') });
+
+export const sync = {
+  routes({ router, signedIn }, services) {
+    router.get('/sync', signedIn, async (req, res) => {
+      const page = await pull(services, req.session, req.query.since);
+      res.type('json').send(page);
+    });
+
+    router.post(
+      '/sync',
+      signedIn,
+      jsonBody(LIMITS.bodyBytes),
+      async (req, res) => {
+        const { writes } = readInput(batch, req.body);
+        res.json(await push(services, req.session, writes));
+      },
+    );
+  },
+};

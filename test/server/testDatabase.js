@@ -1,0 +1,40 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { connect } from '../../server/src/database/connect.js';
+
+const { TEST_DATABASE_URL } = process.env;
+
+export const onPostgres = Boolean(TEST_DATABASE_URL);
+
+/** Runs a statement on the test cluster, outside any test's database. */
+export async function administer(sql, bindings) {
+  const db = connect(TEST_DATABASE_URL);
+  await db.raw(sql, bindings).finally(() => db.destroy());
+}
+
+async function postgresDatabase() {
+  const name = `footround_test_${randomBytes(8).toString('hex')}`;
+  await administer('CREATE DATABASE ??', [name]);
+  const url = new URL(TEST_DATABASE_URL);
+  url.pathname = name;
+  return {
+    name,
+    url: url.href,
+    remove: () => administer('DROP DATABASE ?? WITH (FORCE)', [name]),
+  };
+}
+
+async function sqliteDatabase() {
+  const folder = await mkdtemp(path.join(tmpdir(), 'footround-'));
+  return {
+    url: path.join(folder, 'footround.sqlite'),
+    remove: () => rm(folder, { recursive: true }),
+  };
+}
+
+/** An empty database: on the cluster at TEST_DATABASE_URL if set, else SQLite. */
+export const createTestDatabase = onPostgres
+  ? postgresDatabase
+  : sqliteDatabase;
