@@ -43,6 +43,7 @@ module.exports = {
       displayName: 'app',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/**/*.test.jsx'],
+      setupFilesAfterEnv: ['<rootDir>/test/setupApp.js'],
       transform: { '\\.(mjs|jsx?)$': 'babel-jest' },
     },
   ],

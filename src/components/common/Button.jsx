@@ -1,0 +1,83 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { colors, layout, radius, space, TARGET } from '../../styles/theme.js';
+import Gradient from './Gradient.jsx';
+import Icon from './Icon.jsx';
+import Tappable from './Tappable.jsx';
+import Text from './Text.jsx';
+
+const INKS = {
+  main: colors.onPrimary,
+  secondary: colors.primary,
+  quiet: colors.primary,
+  danger: colors.danger,
+};
+
+/** A button: `main`, `secondary`, `quiet` or `danger`. `fill` shares a Row. */
+export default function Button({
+  label,
+  onPress,
+  variant = 'main',
+  icon,
+  busy,
+  disabled,
+  compact,
+  fill,
+  style,
+  ...props
+}) {
+  const ink = INKS[variant];
+  return (
+    <Tappable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={Boolean(disabled || busy)}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        styles[variant],
+        compact && styles.compact,
+        fill && layout.fill,
+        style,
+      ]}
+      {...props}
+    >
+      {variant === 'main' && <Gradient />}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={ink} />
+      ) : (
+        icon && <Icon name={icon} size={20} color={ink} />
+      )}
+      <Text
+        variant={compact ? 'label' : 'strong'}
+        color={ink}
+        center
+        style={layout.shrink}
+      >
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+    overflow: 'hidden',
+  },
+  compact: { minHeight: TARGET, paddingHorizontal: space.md, gap: 6 },
+  main: { backgroundColor: colors.primary },
+  secondary: {
+    backgroundColor: colors.primaryTint,
+    borderWidth: 1,
+    borderColor: colors.onPrimarySoft,
+  },
+  quiet: { minHeight: TARGET },
+  danger: { backgroundColor: colors.dangerTint },
+});

@@ -1,0 +1,91 @@
+import { useImperativeHandle, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, layout, radius, space } from '../../styles/theme.js';
+import { useReveal } from './ScrollBody.jsx';
+import Text from './Text.jsx';
+
+/** A `label` over any input, and its `error` or `hint` under it. `ref.focus()` scrolls to it. */
+export default function Field({
+  ref,
+  label,
+  optional,
+  hint,
+  error,
+  fill,
+  style,
+  children,
+}) {
+  const frame = useRef(null);
+  const { reveal, follow } = useReveal();
+  useImperativeHandle(
+    ref,
+    () => ({
+      focus: () => reveal(frame.current),
+      keepInSight: wanted => follow(wanted ? frame.current : null),
+    }),
+    [reveal, follow],
+  );
+
+  return (
+    <View
+      ref={frame}
+      collapsable={false}
+      style={[styles.field, fill && layout.fill, style]}
+    >
+      {label ? (
+        <Text variant="label">
+          {label}
+          {optional && (
+            <Text variant="small" color="secondary">
+              {' '}
+              (optional)
+            </Text>
+          )}
+        </Text>
+      ) : null}
+      {children}
+      {error ? (
+        <Text role="alert" aria-live="polite" variant="label" color="danger">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="small" color="secondary">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+/** The style of the outlined box that every input sits in. */
+export const inputBox = ({ focused, error, disabled }) => [
+  styles.box,
+  focused && styles.focused,
+  error && styles.wrong,
+  disabled && styles.fixed,
+];
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  box: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
+  focused: {
+    borderColor: colors.primary,
+    boxShadow: `0 0 0 3px ${colors.onPrimarySoft}`,
+  },
+  wrong: {
+    borderColor: colors.danger,
+    boxShadow: `0 0 0 3px ${colors.dangerTint}`,
+  },
+  fixed: { borderColor: colors.border, backgroundColor: colors.inset },
+});

@@ -1,0 +1,36 @@
+import { StyleSheet, TextInput } from 'react-native';
+import {
+  colors,
+  fonts,
+  MAX_TEXT_SCALE,
+  space,
+  TARGET,
+} from '../../styles/theme.js';
+
+/** A bare TextInput in the app's type, for a box that shows focus itself. */
+export default function Input({ style, ...props }) {
+  return (
+    <TextInput
+      keyboardAppearance="light"
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      placeholderTextColor={colors.muted}
+      style={[styles.input, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TARGET,
+    paddingHorizontal: 0,
+    paddingVertical: space.md,
+    fontFamily: fonts.medium,
+    fontSize: 16,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

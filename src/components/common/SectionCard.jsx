@@ -1,0 +1,34 @@
+import { layout } from '../../styles/theme.js';
+import Card from './Card.jsx';
+import IconBox from './IconBox.jsx';
+import Row from './Row.jsx';
+import Text from './Text.jsx';
+
+/** A card under a `title`, with an optional `icon`, `hint` and `action` element. */
+export default function SectionCard({
+  title,
+  hint,
+  icon,
+  tone,
+  action,
+  children,
+  ...props
+}) {
+  return (
+    <Card {...props}>
+      <Row>
+        {icon && <IconBox icon={icon} tone={tone} size={34} />}
+        <Text role="heading" variant="heading" style={layout.fill}>
+          {title}
+        </Text>
+        {action}
+      </Row>
+      {hint ? (
+        <Text variant="small" color="secondary">
+          {hint}
+        </Text>
+      ) : null}
+      {children}
+    </Card>
+  );
+}

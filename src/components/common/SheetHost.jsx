@@ -1,0 +1,58 @@
+import { NavigationContext } from '@react-navigation/native';
+import { memo, useCallback, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { SheetsContext } from '../../hooks/useSheets.js';
+import ConfirmSheet from './ConfirmSheet.jsx';
+import Covered from './Covered.jsx';
+import CrashBoundary from './CrashBoundary.jsx';
+import Sheet, { CloseSheetContext } from './Sheet.jsx';
+
+const OpenSheet = memo(({ sheet: { Component, props, navigation, close } }) => (
+  <NavigationContext value={navigation}>
+    <CloseSheetContext value={close}>
+      <CrashBoundary frame={Sheet}>
+        <Component {...props} close={close} />
+      </CrashBoundary>
+    </CloseSheetContext>
+  </NavigationContext>
+));
+
+/** Draws the stack of open sheets over its children; see hooks/useSheets.js. */
+export default function SheetHost({ children }) {
+  const [stack, setStack] = useState([]);
+  const opened = useRef(0);
+
+  const sheetsFor = useCallback(navigation => {
+    const open = (Component, props) =>
+      new Promise(resolve => {
+        const key = ++opened.current;
+        function close(result) {
+          setStack(sheets => sheets.filter(sheet => sheet.key !== key));
+          resolve(result);
+        }
+        Keyboard.dismiss();
+        setStack(sheets => [
+          ...sheets,
+          { key, Component, props, navigation, close },
+        ]);
+      });
+    const confirm = async question =>
+      Boolean(await open(ConfirmSheet, question));
+    return { open, confirm };
+  }, []);
+
+  return (
+    <SheetsContext value={sheetsFor}>
+      <View style={styles.host}>
+        <Covered covered={stack.length > 0}>{children}</Covered>
+        {stack.map((sheet, index) => (
+          <Covered key={sheet.key} covered={index < stack.length - 1}>
+            <OpenSheet sheet={sheet} />
+          </Covered>
+        ))}
+      </View>
+    </SheetsContext>
+  );
+}
+
+const styles = StyleSheet.create({ host: { flex: 1, overflow: 'hidden' } });

@@ -1,0 +1,30 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { TARGET } from '../../styles/theme.js';
+
+/** The base of every control: a full-size target with a role, that shows a press. */
+export default function Tappable({
+  role = 'button',
+  disabled,
+  style,
+  ...props
+}) {
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TARGET, minWidth: TARGET },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.5 },
+});

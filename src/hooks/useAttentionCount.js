@@ -1,0 +1,9 @@
+import { openConflictCount } from '../store/practice/conflicts.js';
+import { useQuery } from './useQuery.js';
+import { useSyncStatus } from './useSession.js';
+
+/** How many refused writes and open conflicts wait on the Sync status screen. */
+export function useAttentionCount() {
+  const refused = useSyncStatus(sync => sync.queue.refused);
+  return refused + (useQuery(openConflictCount).data ?? 0);
+}

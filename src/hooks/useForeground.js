@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+/** Calls a stable `listener` each time the app comes back to the front. */
+export function useForeground(listener) {
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'active') {
+        listener();
+      }
+    });
+    return () => subscription.remove();
+  }, [listener]);
+}

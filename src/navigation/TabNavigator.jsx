@@ -1,0 +1,23 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { TabFrame } from './frames.jsx';
+import { tabs } from './routes/index.js';
+import TabBar from './TabBar.jsx';
+
+const Tab = createBottomTabNavigator();
+
+const tabBar = props => <TabBar {...props} />;
+const screenLayout = props => <TabFrame {...props} />;
+
+export default function TabNavigator() {
+  return (
+    <Tab.Navigator
+      tabBar={tabBar}
+      screenLayout={screenLayout}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+    >
+      {tabs.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+}
