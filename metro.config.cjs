@@ -1,3 +1,6 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines the URL, so a file cached under another one is stale.
+  cacheVersion: `server=${process.env.FOOTROUND_SERVER_URL ?? ''}`,
+});
