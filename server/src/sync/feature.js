@@ -1,6 +1,7 @@
 import { LIMITS } from '@footround/domain/limits';
 import { z } from 'zod';
 import { jsonBody, readInput } from '../http/input.js';
+import { startNewEpochs } from './afterRestore.js';
 import { pull } from './pull.js';
 import { push } from './push.js';
 
@@ -24,4 +25,5 @@ export const sync = {
       },
     );
   },
+  afterRestore: startNewEpochs,
 };

@@ -1,0 +1,42 @@
+import { MINUTE_MS } from '@footround/domain/days';
+import {
+  NUMBERS_SKIPPED_ON_RESTORE,
+  skipNumbers,
+} from '@footround/domain/invoices/numbers';
+import { newEpoch } from './cursor.js';
+
+// 120 numbers a day, which is more than a practice issues. So a later restore
+// of the same backup lands beyond the numbers used since the earlier one.
+const MS_PER_NUMBER = 12 * MINUTE_MS;
+
+/** How many numbers to skip, given how long ago the backup was in use. */
+export async function numbersToSkip({ db, now }) {
+  const { at } = await db('sessions').max('renewedAt as at').first();
+  const age = Math.max(now() - (at ?? now()), 0);
+  return NUMBERS_SKIPPED_ON_RESTORE + Math.floor(age / MS_PER_NUMBER);
+}
+
+/** Each practice's next invoice number, by its id. */
+export async function invoiceSequences(db) {
+  const rows = await db('practitioners').whereNotNull('data').select('data');
+  const practices = rows.map(row => JSON.parse(row.data));
+  return new Map(practices.map(each => [each.id, each.nextInvoiceSeq]));
+}
+
+/**
+ * Makes every phone upload all it has, and moves each invoice sequence past the
+ * numbers that were lost. `reached` holds the sequences that are still known.
+ */
+export async function startNewEpochs({ db, records }, { skip, reached }) {
+  for (const id of await db('accounts').pluck('id')) {
+    await records.write(id, async account => {
+      await account.db('accounts').where({ id }).update({ epoch: newEpoch() });
+      const practice = await account.practice();
+      if (practice) {
+        const lost = (reached.get(id) ?? 0) - practice.nextInvoiceSeq;
+        const jump = skipNumbers(practice, skip + Math.max(lost, 0));
+        await account.amend('practitioner', id, jump);
+      }
+    });
+  }
+}
