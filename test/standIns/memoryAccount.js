@@ -2,6 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { mergeWrites } from '@footround/domain/merge/mergeWrites';
 import { toWire } from '@footround/domain/merge/writes';
 import pLimit from 'p-limit';
+import {
+  newEpoch,
+  readCursor,
+  writeCursor,
+} from '../../server/src/sync/cursor.js';
 
 const PAGE_SIZE = 500;
 
@@ -10,6 +15,7 @@ export function memoryAccount(publicUrl) {
   const practitionerId = randomUUID();
   const records = new Map();
   const inTurn = pLimit(1);
+  const epoch = newEpoch();
   let counter = 0;
 
   const put = record =>
@@ -46,14 +52,19 @@ export function memoryAccount(publicUrl) {
   }
 
   function pull(since) {
+    const after = since ? readCursor(since, { epoch, counter }).after : 0;
     const changed = [...records.values()]
-      .filter(record => record.seq > Number(since ?? 0))
+      .filter(record => record.seq > after)
       .sort((a, b) => a.seq - b.seq);
     const page = changed.slice(0, PAGE_SIZE);
+    const more = changed.length > page.length;
+    const reached = more ? page.at(-1).seq : counter;
     return {
       records: page.map(toWire),
-      cursor: String(page.at(-1)?.seq ?? counter),
-      more: changed.length > page.length,
+      cursor: writeCursor(epoch, { stage: 'changes', after: reached }),
+      more,
+      ready: !more,
+      progress: more ? reached / counter : 1,
     };
   }
 

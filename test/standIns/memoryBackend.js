@@ -1,8 +1,9 @@
-import { randomInt, randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { LIMITS } from '@footround/domain/limits';
 import { AxiosError } from 'axios';
+import { HttpError } from '../../server/src/http/HttpError.js';
 import { memoryAccount } from './memoryAccount.js';
+import { memorySignIns } from './memorySignIns.js';
 
 const refusal = (status, code, message) => ({
   status,
@@ -10,7 +11,14 @@ const refusal = (status, code, message) => ({
 });
 const answer = data => ({ status: 200, data });
 const serverTime = () => new Date().toISOString();
-const SIGNED_OUT = refusal(401, 'signed_out', 'Sign in again.');
+const NO_CONTENT = { status: 204, data: '' };
+
+function refusalFor(error) {
+  if (!(error instanceof HttpError)) {
+    throw error;
+  }
+  return refusal(error.status, error.code, error.message);
+}
 
 /**
  * The server's calls, in memory, behind an axios adapter so that the app's own
@@ -19,8 +27,7 @@ const SIGNED_OUT = refusal(401, 'signed_out', 'Sign in again.');
  */
 export function memoryBackend({ url = 'https://footround.test' } = {}) {
   const accounts = new Map();
-  const codes = new Map();
-  const sessions = new Set();
+  const signIns = memorySignIns(account);
   const requests = [];
   let faults = [];
 
@@ -32,44 +39,26 @@ export function memoryBackend({ url = 'https://footround.test' } = {}) {
     return accounts.get(tidy(email));
   }
 
-  function renew(session) {
-    const tokens = { token: randomUUID(), refreshToken: randomUUID() };
-    sessions.add(Object.assign(session, tokens));
-    return tokens;
-  }
-
   const openRoutes = {
-    'POST /auth/code': ({ email }) => {
-      codes.set(tidy(email), String(randomInt(1e8)).padStart(8, '0'));
+    'GET /health': () => answer({ status: 'ok' }),
+    'POST /auth/code': body => {
+      signIns.sendCode(body);
       return { status: 202, data: {} };
     },
-    'POST /auth/session': ({ email, code }) => {
-      if (!code || codes.get(tidy(email)) !== code) {
-        return refusal(401, 'bad_code', 'That code is wrong or has expired.');
-      }
-      codes.delete(tidy(email));
-      const practice = account(email);
-      const { practitionerId } = practice;
-      return answer({
-        ...renew({ id: randomUUID(), practice }),
-        practitionerId,
-        needsSetup: !practice.data('practitioner', practitionerId),
-      });
-    },
-    'POST /auth/refresh': ({ refreshToken }) => {
-      const session = [...sessions].find(each =>
-        [each.refreshToken, each.previous].includes(refreshToken),
-      );
-      return session
-        ? answer(renew(Object.assign(session, { previous: refreshToken })))
-        : SIGNED_OUT;
-    },
+    'POST /auth/session': body => answer(signIns.start(body)),
+    'POST /auth/refresh': body => answer(signIns.refresh(body)),
   };
 
   const routes = {
     'DELETE /auth/session': ({ session }) => {
-      sessions.delete(session);
-      return { status: 204, data: '' };
+      signIns.end(each => each === session);
+      return NO_CONTENT;
+    },
+    'DELETE /auth/other-sessions': ({ session }) => {
+      signIns.end(
+        each => each.practice === session.practice && each !== session,
+      );
+      return NO_CONTENT;
     },
     'GET /sync': ({ session, params }) =>
       answer({
@@ -77,6 +66,9 @@ export function memoryBackend({ url = 'https://footround.test' } = {}) {
         serverTime: serverTime(),
       }),
     'POST /sync': async ({ session, body: { writes } }) => {
+      if (!Array.isArray(writes)) {
+        return refusal(400, 'invalid', 'writes: Give a list');
+      }
       if (writes.length > LIMITS.batchWrites) {
         return refusal(413, 'too_many_writes', 'Send fewer writes at once.');
       }
@@ -94,18 +86,12 @@ export function memoryBackend({ url = 'https://footround.test' } = {}) {
     },
   };
 
-  function route(name, config) {
+  async function route(name, config) {
     const body = JSON.parse(config.data ?? '{}');
     if (openRoutes[name]) {
       return openRoutes[name](body);
     }
-    const session = [...sessions].find(
-      each => `Bearer ${each.token}` === config.headers.get('Authorization'),
-    );
-    if (!session) {
-      return SIGNED_OUT;
-    }
-    session.previous = null;
+    const session = signIns.authenticate(config.headers.get('Authorization'));
     const [id] = name.match(/[\da-f-]{36}/) ?? [];
     const handler = routes[name.replace(id, ':id')];
     return handler
@@ -123,9 +109,9 @@ export function memoryBackend({ url = 'https://footround.test' } = {}) {
     if (fault.unreachable) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     }
-    const reply = fault.reply ?? (await route(name, config));
+    const reply = fault.reply ?? (await route(name, config).catch(refusalFor));
     const response = { ...reply, data: JSON.stringify(reply.data), config };
-    if (response.status >= 400) {
+    if (config.validateStatus?.(response.status) === false) {
       throw new AxiosError('Refused', null, config, null, response);
     }
     return response;
@@ -136,9 +122,9 @@ export function memoryBackend({ url = 'https://footround.test' } = {}) {
     adapter,
     requests,
     account,
-    codeFor: email => codes.get(tidy(email)),
-    expireTokens: () => sessions.forEach(session => (session.token = null)),
-    endSessions: () => sessions.clear(),
+    codeFor: email => signIns.codeFor(tidy(email)),
+    expireTokens: signIns.expireTokens,
+    endSessions: () => signIns.end(() => true),
     delay: (pattern, delayMs) => faults.push({ pattern, delayMs }),
     fail: (pattern = /./) => faults.push({ pattern, unreachable: true }),
     refuse: (pattern, status = 422, message = 'The server refused that.') =>
