@@ -95,7 +95,7 @@ export const type = {
 
 export const MAX_TEXT_SCALE = 2;
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 };
+export const space = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 };
 
 export const radius = {
   control: 12,

@@ -1,0 +1,28 @@
+import {
+  Avatar,
+  Card,
+  Column,
+  Row,
+  Text,
+} from '../../../components/common/index.js';
+import { useSession } from '../../../hooks/useSession.js';
+
+export default function AccountCard() {
+  const { practice, account } = useSession();
+  return (
+    <Card>
+      <Row>
+        <Avatar name={practice.displayName} size={56} />
+        <Column gap="none" fill>
+          <Text variant="heading">{practice.displayName}</Text>
+          <Text variant="label" color="secondary">
+            {practice.practiceName}
+          </Text>
+          <Text variant="small" color="muted">
+            {account.email}
+          </Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}

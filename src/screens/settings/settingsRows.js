@@ -1,0 +1,26 @@
+// A row is `{ route, icon, title, subtitle, tone? }`, and opens its `route`.
+
+const practice = [];
+
+const visits = [];
+
+const messages = [];
+
+const data = [
+  {
+    route: 'Privacy',
+    icon: 'shield-lock-outline',
+    title: 'Privacy',
+    subtitle: 'What is kept, and who can see it',
+  },
+];
+
+export const settingsGroups = [
+  { title: 'Practice', rows: practice },
+  { title: 'Visits and notes', rows: visits },
+  { title: 'Messages and reminders', rows: messages },
+  { title: 'Your data', rows: data },
+];
+
+/** These follow the rows that sign out. */
+export const accountRows = [];
