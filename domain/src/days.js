@@ -13,6 +13,23 @@ export function localDay(time) {
   return utcDay(date.getTime() - date.getTimezoneOffset() * MINUTE_MS);
 }
 
+const twoDigits = number => String(number).padStart(2, '0');
+
+/** What the clock reads at a time where this code runs, such as "09:30". */
+export function localClock(time) {
+  const date = new Date(time);
+  return `${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`;
+}
+
+/** The Date of a day at a clock time such as "09:30", where this code runs. */
+export function dateAt(day, clock) {
+  const [year, month, date] = day.split('-').map(Number);
+  return new Date(year, month - 1, date, ...clock.split(':').map(Number));
+}
+
+/** Counts from Sunday, which is 0. */
+export const weekdayOf = day => new Date(day).getUTCDay();
+
 const dayFormats = new Map();
 
 /** The day that a time falls on in a named zone. Throws for an unknown zone. */

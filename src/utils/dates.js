@@ -1,6 +1,13 @@
 // Dates in words, in the phone's zone, and cheap enough for long lists.
 // `when` is a `YYYY-MM-DD` day, an ISO instant, milliseconds or a Date.
-import { daysBetween, localDay } from '@footround/domain/days';
+import {
+  dateAt,
+  daysBetween,
+  localClock,
+  localDay,
+} from '@footround/domain/days';
+
+export { dateAt };
 
 export const WEEKDAYS =
   'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
@@ -8,14 +15,6 @@ export const MONTHS =
   'January February March April May June July August September October November December'.split(
     ' ',
   );
-
-const twoDigits = number => String(number).padStart(2, '0');
-
-/** The Date of a day at a clock time such as "09:30". */
-export function dateAt(day, clock) {
-  const [year, month, date] = day.split('-').map(Number);
-  return new Date(year, month - 1, date, ...clock.split(':').map(Number));
-}
 
 // Noon, because a clock change can skip midnight.
 export const toDate = when =>
@@ -34,10 +33,7 @@ function partsOf(when) {
 }
 
 /** "09:30" */
-export function formatTime(when) {
-  const date = toDate(when);
-  return `${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`;
-}
+export const formatTime = when => localClock(toDate(when));
 
 /** "16 Mar 2027" */
 export function formatDate(when) {

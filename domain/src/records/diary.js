@@ -2,10 +2,12 @@ import { z } from 'zod';
 import * as field from '../fields.js';
 import { LIMITS } from '../limits.js';
 
+export const VISIT_MINUTES = { min: 5, max: 600 };
+
 export const appointment = z.object({
   patientId: field.recordId,
   start: field.instant,
-  durationMin: field.wholeNumber(5, 600),
+  durationMin: field.wholeNumber(VISIT_MINUTES.min, VISIT_MINUTES.max),
   address: field.freeText(LIMITS.address + LIMITS.name),
   reason: field.freeText(LIMITS.address),
   status: field.withDefault(

@@ -1,0 +1,25 @@
+import { match, toOutcode } from 'postcode';
+
+export const homeAddress = patient => `${patient.address}, ${patient.postcode}`;
+
+export const visitAddress = (visit, patient) =>
+  visit.address?.trim() || homeAddress(patient);
+
+/** The postcode district of a visit's address, or failing that the patient's. */
+export function visitDistrict(visit, patient) {
+  const postcode = match(visitAddress(visit, patient)).pop();
+  return toOutcode(postcode ?? patient.postcode);
+}
+
+const plain = address => address.toLowerCase().replace(/[^a-z0-9]/g, '');
+
+export const sameAddress = (a, b) => Boolean(a && b) && plain(a) === plain(b);
+
+/** A link that opens an address in the phone's own maps app. */
+export function mapsLink(address, platform) {
+  const place = encodeURIComponent(address.replace(/\s*\n\s*/g, ', '));
+  // Android reads text in brackets as a label for the pin.
+  return platform === 'android'
+    ? `geo:0,0?q=${place.replace(/[()]/g, '')}`
+    : `maps://?daddr=${place}`;
+}

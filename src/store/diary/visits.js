@@ -1,0 +1,76 @@
+import { localDay, toInstant } from '@footround/domain/days';
+import { holdsSlot } from '@footround/domain/diary/clashes';
+import { daySpan, visitSpan } from '@footround/domain/diary/times';
+import { defineQuery } from '../defineQuery.js';
+import {
+  describeVisits,
+  timeOffIn,
+  visitsDuring,
+  withFollowing,
+} from './reads.js';
+
+const SHOWN = ['appointment', 'patient'];
+
+// A deleted patient's visit stays in sight only while it could refuse a booking.
+async function listedVisits(db, span) {
+  const visits = await describeVisits(db, await visitsDuring(db, span));
+  return visits.filter(visit => !visit.patient.archived || holdsSlot(visit));
+}
+
+/** The visits that start on a day, in time order, as describeVisits gives them. */
+export const visitsOnDay = defineQuery(SHOWN, async (db, day) => {
+  const visits = await listedVisits(db, daySpan(day));
+  return visits.filter(visit => localDay(visit.start) === day);
+});
+
+/** The `visits` and `timeOff` that touch `count` days from `day`. */
+export const diaryDays = defineQuery(
+  [...SHOWN, 'timeOff'],
+  async (db, { day, count }) => ({
+    visits: await listedVisits(db, daySpan(day, count)),
+    timeOff: await timeOffIn(db, daySpan(day, count)),
+  }),
+);
+
+/** One described visit, with how many booked ones follow it in its series. */
+export const visitById = defineQuery(SHOWN, async (db, id) => {
+  const stored = await db.get('appointment', id);
+  if (!stored) {
+    return null;
+  }
+  const neighbours = await visitsDuring(db, visitSpan(stored));
+  const [visit] = await describeVisits(db, [stored], neighbours);
+  const series = await withFollowing(db, stored);
+  return visit && { ...visit, following: series.length - 1 };
+});
+
+/** A patient's latest `limit` visits, newest first, and whether there are `more`. */
+export const patientVisits = defineQuery(
+  ['appointment'],
+  async (db, { patientId, limit }) => {
+    const visits = await db.records(
+      'SELECT data FROM appointments WHERE patientId = ? ORDER BY start DESC LIMIT ?',
+      [patientId, limit + 1],
+    );
+    return { visits: visits.slice(0, limit), more: visits.length > limit };
+  },
+);
+
+/** A patient's `last` completed visit, and their `next` booked one from today. */
+export const lastAndNextVisit = defineQuery(
+  ['appointment'],
+  async (db, patientId) => {
+    const [last = null] = await db.records(
+      `SELECT data FROM appointments WHERE patientId = ? AND status = 'completed'
+       ORDER BY start DESC LIMIT 1`,
+      [patientId],
+    );
+    const [next = null] = await db.records(
+      `SELECT data FROM appointments
+       WHERE patientId = ? AND start >= ? AND status = 'booked'
+       ORDER BY start LIMIT 1`,
+      [patientId, toInstant(daySpan(localDay(db.now())).from)],
+    );
+    return { last, next };
+  },
+);
