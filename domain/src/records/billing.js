@@ -21,7 +21,7 @@ const seller = z.object({
   vatNumber: optional(text(LIMITS.name)),
 });
 
-const billTo = z.object({
+export const billTo = z.object({
   name: field.requiredText(LIMITS.line, 'Enter who pays'),
   address: optional(text(LIMITS.address)),
   postcode: optional(text(LIMITS.name)),
@@ -35,6 +35,8 @@ export const invoice = z.object({
   ),
   lines: withDefault(field.list(invoiceLine, LIMITS.invoiceLines), []),
   discountMinor: withDefault(field.amountMinor, 0),
+  // Kept where the discount was given as a percentage, to edit it as one.
+  discountRate: optional(field.rate),
   vatRate: optional(field.rate),
   vatMinor: optional(field.amountMinor),
   totalMinor: optional(field.amountMinor),
@@ -64,7 +66,10 @@ export const payment = z.object({
   at: field.instant,
   providerRef: optional(text(LIMITS.line)),
   reversesId: optional(field.recordId),
+  reversalKind: optional(field.oneOf(['refund', 'mistake', 'moved'])),
   reason: optional(text(LIMITS.address)),
+  // When it was entered. `at` is when the money counts, which can be earlier.
+  recordedAt: optional(field.instant),
   // For money moved to a corrected invoice: the reversal that released it. If
   // that is refused so is this, and two phones cannot move the same money.
   releasedById: optional(field.recordId),

@@ -1,0 +1,98 @@
+import { localDay, toInstant } from '@footround/domain/days';
+import { correctionOf, priced } from '@footround/domain/invoices/drafting';
+import { RuleError } from '@footround/domain/RuleError';
+import { mustGet, replacementOf } from './lookups.js';
+import { moveMoney, recordPayment, releaseMoney } from './paymentActions.js';
+
+async function assertStillDraft(tx, draft) {
+  const stored = await tx.get('invoice', draft.id);
+  if (stored && stored.status !== 'draft') {
+    throw new RuleError(
+      'final',
+      `This has already been issued, as ${stored.number}.`,
+    );
+  }
+  const visit = await tx.get('appointment', draft.appointmentId);
+  if (!visit?.invoiceId) {
+    return;
+  }
+  // Two phones can each have drafted one, and then either may go ahead.
+  const standing = await tx.get('invoice', visit.invoiceId);
+  if (!stored || standing?.status !== 'draft') {
+    throw new RuleError(
+      'already_invoiced',
+      'This visit already has an invoice. Open it from the visit.',
+    );
+  }
+}
+
+async function saveFromDraft(tx, draft, fields) {
+  await assertStillDraft(tx, draft);
+  const { vatRegistered } = await tx.practice();
+  const vatRate = vatRegistered ? draft.vatRate : 0;
+  return tx.save('invoice', { ...priced({ ...draft, vatRate }), ...fields });
+}
+
+export const saveDraft = (tx, draft) =>
+  saveFromDraft(tx, draft, { status: 'draft' });
+
+export const discardDraft = (tx, invoiceId) => tx.remove('invoice', invoiceId);
+
+/** Numbers and freezes a draft. A corrected copy takes its void one's money. */
+export async function issueInvoice(tx, draft) {
+  const { id, correctsId } = await saveFromDraft(tx, draft, {
+    status: 'issued',
+    issuedAt: localDay(tx.now()),
+  });
+  const corrected = await tx.get('invoice', correctsId);
+  if (corrected?.status === 'void') {
+    await moveMoney(tx, { fromId: correctsId, toId: id });
+  }
+  return tx.get('invoice', id);
+}
+
+/** Records a payment, issuing the invoice first if it is still a draft. */
+export async function takePayment(tx, { invoice, ...payment }) {
+  const { id } =
+    invoice.status === 'draft' ? await issueInvoice(tx, invoice) : invoice;
+  await recordPayment(tx, { ...payment, invoiceId: id });
+  return tx.get('invoice', id);
+}
+
+/** The invoice that replaces a void one, made as a draft if there is none. */
+export async function makeCorrectedCopy(tx, invoiceId) {
+  const invoice = await mustGet(tx, 'invoice', invoiceId);
+  if (invoice.status !== 'void') {
+    throw new RuleError('invalid', 'Void the invoice before correcting it.');
+  }
+  const copy =
+    (await replacementOf(tx, invoice)) ??
+    correctionOf(invoice, await tx.practice());
+  return copy.status === 'draft'
+    ? saveDraft(tx, { ...copy, correctsId: copy.correctsId ?? invoiceId })
+    : copy;
+}
+
+/**
+ * `money` says what became of what it holds: 'refund', 'mistake' (never
+ * received) or 'moved', which leaves it for the corrected copy that is returned.
+ */
+export async function voidInvoice(tx, { invoiceId, reason, money }) {
+  const { status } = await mustGet(tx, 'invoice', invoiceId);
+  if (status === 'draft' || status === 'void') {
+    throw new RuleError('final', 'Only an issued invoice can be voided.');
+  }
+  await tx.save('invoice', {
+    id: invoiceId,
+    status: 'void',
+    voidReason: reason,
+    voidedAt: toInstant(tx.now()),
+  });
+  if (money === 'moved') {
+    return makeCorrectedCopy(tx, invoiceId);
+  }
+  if (money) {
+    await releaseMoney(tx, { invoiceId, kind: money, reason });
+  }
+  return null;
+}

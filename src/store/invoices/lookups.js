@@ -1,0 +1,57 @@
+// Reads that both the actions and the queries make.
+import { linesFor, newDraft } from '@footround/domain/invoices/drafting';
+import { RuleError } from '@footround/domain/RuleError';
+import { treatments } from '../practice/treatments.js';
+
+export async function mustGet(db, type, id) {
+  const record = await db.get(type, id);
+  if (!record) {
+    throw new RuleError('missing', `That ${type} is no longer on this phone.`);
+  }
+  return record;
+}
+
+/** An invoice's payments, in the order that they were entered. */
+export const paymentsOf = (db, invoiceId) =>
+  db.records(
+    `SELECT data FROM payments WHERE invoiceId = ?
+     ORDER BY coalesce(json_extract(data, '$.recordedAt'), at), amountMinor DESC`,
+    [invoiceId],
+  );
+
+/** A visit's invoice, or else an unsaved draft of the treatments done. */
+export async function invoiceForVisit(db, visit) {
+  const existing = await db.get('invoice', visit.invoiceId);
+  if (existing) {
+    return existing;
+  }
+  // A new phone gets a visit before the rest of its history.
+  if (visit.invoiceId) {
+    throw new RuleError(
+      'already_invoiced',
+      'This visit has an invoice that has not reached this phone yet. Try again after it has synced.',
+    );
+  }
+  const note = await db.get('note', visit.id);
+  const catalogue = await treatments(db, { withArchived: true });
+  return newDraft({
+    practice: await db.practice(),
+    patient: await mustGet(db, 'patient', visit.patientId),
+    appointmentId: visit.id,
+    lines: linesFor(note?.treatmentsDone ?? [], catalogue),
+  });
+}
+
+/** The draft or issued invoice that now stands in for a void one, or null. */
+export async function replacementOf(db, invoice) {
+  const [copy] = await db.records(
+    `WITH RECURSIVE copies (id) AS (
+       SELECT ? UNION
+       SELECT invoices.id FROM copies JOIN invoices ON correctsId = copies.id)
+     SELECT data FROM copies CROSS JOIN invoices USING (id)
+     WHERE status <> 'void' ORDER BY status = 'draft' LIMIT 1`,
+    [invoice.id],
+  );
+  const visit = await db.get('appointment', invoice.appointmentId);
+  return copy ?? db.get('invoice', visit?.invoiceId);
+}
