@@ -35,6 +35,10 @@ export const optional = field => field.nullable().default(null);
 export const withDefault = (field, value) =>
   z.preprocess(given => given ?? value, field).prefault(value);
 
+/** An optional text input: trimmed, and null when it is left empty. */
+export const blankAsNull = rule =>
+  z.preprocess(typed => typed?.trim() || null, rule.nullable());
+
 export const freeText = max => withDefault(text(max), '');
 
 export const flag = withDefault(z.boolean('Answer true or false'), false);

@@ -3,9 +3,7 @@ import { LIMITS } from '@footround/domain/limits';
 import { plainMoney } from '@footround/domain/money';
 import { z } from 'zod';
 
-/** An optional text field: trimmed, and null when it is left empty. */
-export const blankAsNull = rule =>
-  z.preprocess(typed => typed?.trim() || null, rule.nullable());
+export { blankAsNull } from '@footround/domain/fields';
 
 /** A money field's minor units, with its limits worded as amounts. */
 export const moneyInput = ({ min = 0, max = LIMITS.unitMinor } = {}) =>

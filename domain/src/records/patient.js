@@ -48,13 +48,17 @@ export const patient = z.object({
   archived: field.flag,
 });
 
+export const earliestBirthDate = today =>
+  `${Number(today.slice(0, 4)) - 120}${today.slice(4)}`;
+
 /** Why a date of birth cannot be right, or null if it can. */
 export function birthDateProblem(dob, today) {
   if (dob >= today) {
     return 'The date of birth must be in the past';
   }
-  const earliest = `${Number(today.slice(0, 4)) - 120}${today.slice(4)}`;
-  return dob < earliest ? 'The date of birth is over 120 years ago' : null;
+  return dob < earliestBirthDate(today)
+    ? 'The date of birth is over 120 years ago'
+    : null;
 }
 
 export const fullName = person => `${person.firstName} ${person.lastName}`;

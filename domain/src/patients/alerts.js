@@ -1,0 +1,40 @@
+/** The alerts that are asked about, by the value kept in a patient's `alerts`. */
+export const ALERT_LABELS = new Map([
+  ['diabetes', 'Diabetes'],
+  ['anticoagulants', 'Anticoagulants'],
+  ['allergies', 'Allergies'],
+  ['circulation', 'Circulation issues'],
+  ['other', 'Other'],
+]);
+
+export const FOOT_RISKS = [
+  { value: 'low', label: 'Low', summary: 'Low foot risk' },
+  { value: 'moderate', label: 'Moderate', summary: 'Moderate foot risk' },
+  { value: 'high', label: 'High', summary: 'High foot risk' },
+  { value: 'active', label: 'Active problem', summary: 'Active foot problem' },
+];
+
+/** Any other text in `alerts` is its own label. */
+export const alertLabel = alert => ALERT_LABELS.get(alert) ?? alert;
+
+/** A patient's alerts as `{ alert, label, detail }`. */
+export function alertsOf({ alerts, alertDetails }) {
+  const details = new Map(Object.entries(alertDetails));
+  return [...new Set(alerts)].map(alert => ({
+    alert,
+    label: alertLabel(alert),
+    detail: details.get(alert) ?? '',
+  }));
+}
+
+/** "Diabetes", "Allergies: latex" */
+export function describeAlert({ alert, label, detail }) {
+  if (!detail) {
+    return label;
+  }
+  return alert === 'other' ? detail : `${label}: ${detail}`;
+}
+
+/** Until this is so, no alerts means "Not asked", never "None". */
+export const alertsAsked = patient =>
+  patient.alerts.length > 0 || Boolean(patient.alertsAskedAt);

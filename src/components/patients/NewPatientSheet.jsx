@@ -1,0 +1,55 @@
+import { guessFields, patientInput } from '@footround/domain/patients/input';
+import { useMemo } from 'react';
+import { useToday } from '../../hooks/useNow.js';
+import { useZodForm } from '../../hooks/useZodForm.js';
+import { Button, FormField, Sheet } from '../common/index.js';
+import AddressFields from './AddressFields.jsx';
+import IdentityFields from './IdentityFields.jsx';
+import { useSavePatient } from './useSavePatient.js';
+
+const BLANK = {
+  firstName: '',
+  lastName: '',
+  dob: '',
+  address: '',
+  postcode: '',
+  phone: '',
+};
+
+/** The least that makes a patient, starting from what was `typed` in a search. */
+export default function NewPatientSheet({ typed, close }) {
+  const today = useToday();
+  const schema = useMemo(() => patientInput(today), [today]);
+  const save = useSavePatient();
+  const { control, handleSubmit, formState } = useZodForm(schema, {
+    ...BLANK,
+    ...guessFields(typed),
+  });
+
+  const submit = handleSubmit(async fields => {
+    const { value: patient } = await save.run(fields);
+    if (patient) {
+      close(patient);
+    }
+  });
+
+  return (
+    <Sheet
+      title="New patient"
+      subtitle="Alerts and consent can wait for the visit"
+      dirty={formState.isDirty}
+      footer={<Button label="Save patient" busy={save.busy} onPress={submit} />}
+    >
+      <IdentityFields control={control} />
+      <AddressFields control={control} />
+      <FormField
+        control={control}
+        name="phone"
+        label="Phone"
+        kind="phone"
+        autoComplete="off"
+        optional
+      />
+    </Sheet>
+  );
+}
