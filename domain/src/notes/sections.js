@@ -14,8 +14,11 @@ export function hasContent(value) {
   return value === true || Object.values(value ?? {}).some(hasContent);
 }
 
-const isFilled = (note, key) =>
-  hasContent(note[key]) ||
+// A template's prompt, such as "Footwear:", says nothing until it is answered.
+const ANSWERED_LINE = /[^:\s]\s*$/m;
+
+export const isFilled = (note, key) =>
+  ANSWERED_LINE.test(note[key] ?? '') ||
   (key === 'objective' && hasContent(note.footFindings));
 
 /** The sections that must be filled in before the note can be locked. */

@@ -6,10 +6,10 @@ const { optional, withDefault, list, text } = field;
 
 const section = field.freeText(LIMITS.noteText);
 
-// Left out, null or empty means "Not assessed".
+// Left out, null or empty means "Not assessed". See notes/findings.js.
 const finding = z
   .union(
-    [text(LIMITS.shortText), z.boolean(), list(text(LIMITS.line))],
+    [text(LIMITS.shortText), z.boolean(), list(text(LIMITS.shortText))],
     'Give a finding as text or a list of text',
   )
   .nullish();
@@ -21,7 +21,7 @@ const foot = z.object({
   corns: finding,
   pulses: finding,
   sensation: finding,
-  other: text(LIMITS.shortText).nullish(),
+  other: finding,
 });
 
 const footFindings = z.object({
@@ -29,7 +29,7 @@ const footFindings = z.object({
   right: withDefault(foot, {}),
 });
 
-const addendum = z.object({
+export const addendum = z.object({
   text: field.requiredText(LIMITS.noteText, 'Write the addendum'),
   at: field.instant,
   enteredInError: z.boolean().optional(),
@@ -48,7 +48,14 @@ export const note = z.object({
   patientId: field.recordId,
   ...sections,
   footFindings: withDefault(footFindings, {}),
+  // Ids in the catalogue, and their names when the note was signed.
   treatmentsDone: withDefault(list(text(LIMITS.line)), []),
+  treatmentNames: optional(list(text(LIMITS.line))),
+  copiedFrom: optional(
+    z.object({ noteId: field.recordId, visitAt: field.instant }),
+  ),
+  // Brought forward but not confirmed for today, so no part of the record.
+  copiedFindings: optional(footFindings),
   status: withDefault(field.oneOf(['draft', 'locked']), 'draft'),
   lockedAt: optional(field.instant),
   signedBy: optional(text(LIMITS.line)),

@@ -1,12 +1,6 @@
-import { dequal } from 'dequal';
-import { hasContent, missingSections, SECTIONS } from '../../notes/sections.js';
+import { lostText } from '../../notes/lostText.js';
+import { missingSections } from '../../notes/sections.js';
 import { RuleError } from '../../RuleError.js';
-
-const WRITTEN_FIELDS = [
-  ...SECTIONS.map(section => section.key),
-  'footFindings',
-  'treatmentsDone',
-];
 
 function unionOfAddenda(...lists) {
   const byKey = new Map();
@@ -15,18 +9,6 @@ function unionOfAddenda(...lists) {
     byKey.set(key, byKey.get(key) ?? addendum);
   }
   return [...byKey.keys()].sort().map(key => byKey.get(key));
-}
-
-const covers = (kept, lost) =>
-  typeof lost === 'string' ? kept.includes(lost.trim()) : dequal(kept, lost);
-
-function reportLostText(loser, winner, report) {
-  const lost = WRITTEN_FIELDS.filter(
-    key => hasContent(loser[key]) && !covers(winner[key], loser[key]),
-  );
-  if (lost.length) {
-    report('noteText', Object.fromEntries(lost.map(key => [key, loser[key]])));
-  }
 }
 
 function signed(note, stamp) {
@@ -49,8 +31,10 @@ export function mergeNote(merge) {
   const [winner, loser] = wins
     ? [locks ? signed(incoming, merge.stamp) : incoming, current]
     : [current, incoming];
-  if (current && (locks ? merge.unaware : merge.concurrent)) {
-    reportLostText(loser, winner, merge.report);
+  const contested = current && (locks ? merge.unaware : merge.concurrent);
+  const lost = contested && lostText(loser, winner);
+  if (lost) {
+    merge.report('noteText', lost);
   }
   const addenda = unionOfAddenda(current?.addenda ?? [], incoming.addenda);
   return { ...winner, addenda };
