@@ -147,3 +147,11 @@ export async function renderApp({
   await open();
   return app;
 }
+
+/** Signs in from Welcome, with the code that the backend sent. */
+export async function signInOnScreen({ backend, email }) {
+  await fill('E-mail address', email);
+  await press('Sign in');
+  await fill('Sign-in code', backend.codeFor(email));
+  await settle();
+}

@@ -1,5 +1,6 @@
 // Sizes that phone and server both hold to. Text is counted in characters.
 export const LIMITS = {
+  signInCode: 8,
   name: 60,
   line: 200,
   address: 500,

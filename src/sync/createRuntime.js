@@ -29,7 +29,11 @@ export function createRuntime(settings) {
     serverUrl,
     httpAdapter,
     tokens,
-    onSignedOut: () => leave({ notice: SIGN_IN_ENDED }),
+    onSignedOut: () =>
+      leave({
+        notice: SIGN_IN_ENDED,
+        lastEmail: state.getState().session.account?.email,
+      }),
   });
 
   async function savedAccount() {

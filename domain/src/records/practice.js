@@ -20,18 +20,24 @@ const USUAL_HOURS = [1, 2, 3, 4, 5].map(weekday => ({
   to: '17:00',
 }));
 
+export const defaultVisitMin = wholeNumber(15, 180);
+
+export const invoicePrefix = text(12).regex(
+  /^[\w/#. -]*$/,
+  'Use letters, digits and - / # . only',
+);
+
+export const paymentTermsDays = wholeNumber(0, 60);
+
 export const practitioner = z.object({
   displayName: field.personName,
   practiceName: field.personName,
   regNumber: optional(text(LIMITS.name)),
   currency: withDefault(currency, 'GBP'),
-  defaultVisitMin: withDefault(wholeNumber(15, 180), 45),
-  invoicePrefix: withDefault(
-    text(12).regex(/^[\w/#. -]*$/, 'Use letters, digits and - / # . only'),
-    'FH-',
-  ),
+  defaultVisitMin: withDefault(defaultVisitMin, 45),
+  invoicePrefix: withDefault(invoicePrefix, 'FH-'),
   nextInvoiceSeq: withDefault(wholeNumber(1, LIMITS.invoiceSeq * 10), 1),
-  paymentTermsDays: withDefault(wholeNumber(0, 60), 14),
+  paymentTermsDays: withDefault(paymentTermsDays, 14),
   vatRegistered: field.flag,
   vatRate: withDefault(field.rate, 0.2),
   vatNumber: optional(text(LIMITS.name)),

@@ -1,8 +1,9 @@
 import { randomInt } from 'node:crypto';
 import { MINUTE_MS } from '@footround/domain/days';
+import { LIMITS } from '@footround/domain/limits';
 import { HttpError } from '../http/HttpError.js';
 
-const DIGITS = 8;
+const DIGITS = LIMITS.signInCode;
 const LIFE_MS = 10 * MINUTE_MS;
 const TRIES = 5;
 

@@ -1,30 +1,42 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, radius, space } from '../../styles/theme.js';
 import { useReveal } from './ScrollBody.jsx';
 import Text from './Text.jsx';
 
-/** A `label` over any input, and its `error` or `hint` under it. `ref.focus()` scrolls to it. */
+/**
+ * A `label` over any input, and its `error` or `hint` under it. `ref.focus()`
+ * scrolls to it, and while `focused` it stays clear of the keyboard.
+ */
 export default function Field({
   ref,
   label,
   optional,
   hint,
   error,
+  focused,
   fill,
   style,
   children,
 }) {
   const frame = useRef(null);
   const { reveal, follow } = useReveal();
-  useImperativeHandle(
-    ref,
-    () => ({
-      focus: () => reveal(frame.current),
-      keepInSight: wanted => follow(wanted ? frame.current : null),
-    }),
-    [reveal, follow],
-  );
+  useImperativeHandle(ref, () => ({ focus: () => reveal(frame.current) }), [
+    reveal,
+  ]);
+
+  useEffect(() => {
+    if (focused) {
+      follow(frame.current);
+      return () => follow(null);
+    }
+  }, [focused, follow]);
+
+  useEffect(() => {
+    if (focused && error) {
+      reveal(frame.current);
+    }
+  }, [focused, error, reveal]);
 
   return (
     <View

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Field, { inputBox } from './Field.jsx';
 import Icon from './Icon.jsx';
@@ -36,25 +36,10 @@ export default function TextField({
   inputStyle,
   ...input
 }) {
-  const field = useRef(null);
   const [focused, setFocused] = useState(false);
 
-  useEffect(() => {
-    if (focused) {
-      const { keepInSight } = field.current;
-      keepInSight(true);
-      return () => keepInSight(false);
-    }
-  }, [focused]);
-
-  useEffect(() => {
-    if (focused && error) {
-      field.current.focus();
-    }
-  }, [focused, error]);
-
   return (
-    <Field ref={field} {...{ label, optional, hint, error, fill, style }}>
+    <Field {...{ label, optional, hint, error, focused, fill, style }}>
       <View style={inputBox({ focused, error, disabled })}>
         {icon && <Icon name={icon} color={focused ? 'primary' : 'muted'} />}
         {prefix ? (

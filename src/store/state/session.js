@@ -7,6 +7,8 @@ const initialState = {
   account: null,
   practice: null,
   notice: null,
+  // The address to offer again, where a sign-in ended by itself.
+  lastEmail: null,
   problem: null,
 };
 

@@ -1,0 +1,20 @@
+import { queuedByType } from '../store/practice/queue.js';
+
+async function unsentWork({ store, drafts }) {
+  const queued = await store.read(queuedByType, { withRefused: true });
+  const { length: count } = await drafts.ids();
+  return count ? [...queued, { type: 'noteDraft', count }] : queued;
+}
+
+/**
+ * Tries to send all that only this phone holds, before it is cleared. Resolves
+ * to what is left, autosaved drafts included, as a list of `{ type, count }`.
+ */
+export async function sendUnsentWork(runtime) {
+  const { store, drafts } = runtime;
+  // With nothing to send there is no need to wait for a download.
+  if ((await unsentWork({ store, drafts })).length) {
+    await runtime.syncNow();
+  }
+  return unsentWork({ store, drafts });
+}
