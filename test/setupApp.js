@@ -27,5 +27,5 @@ jest.mock('../src/sync/createRuntime.js', () => {
 
 configure({ asyncUtilTimeout: 15_000 });
 
-// Unmounting leaves Redux a last batch of notices, due within 100 ms.
-afterAll(() => sleep(150));
+// Unmounting leaves Redux a last batch of notices, due within 600 ms.
+afterAll(() => sleep(650));
