@@ -5,6 +5,8 @@ export function createBackend(options) {
   const call = createClient(options);
   const post = (url, data, more) =>
     call({ method: 'post', url, data, ...more });
+  const cardGateway = (method, data) =>
+    call({ method, url: '/card-gateway', data, expects: 'available' });
 
   return {
     requestCode: email => post('/auth/code', { email }, { open: true }),
@@ -21,5 +23,15 @@ export function createBackend(options) {
 
     createPaymentLink: invoiceId =>
       post(`/invoices/${invoiceId}/payment-link`, {}, { expects: 'url' }),
+
+    getCardGateway: () => cardGateway('get'),
+    connectCardGateway: account => cardGateway('put', account),
+    disconnectCardGateway: () => cardGateway('delete'),
+    /**
+     * `refund` is `{ id, amountMinor, reason }`; one `id` refunds once. Resolves
+     * to `{ status }`, succeeded or pending. The reversal arrives by sync.
+     */
+    refundCardPayment: (paymentId, refund) =>
+      post(`/payments/${paymentId}/refund`, refund, { expects: 'status' }),
   };
 }

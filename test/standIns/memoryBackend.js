@@ -3,6 +3,7 @@ import { LIMITS } from '@footround/domain/limits';
 import { AxiosError } from 'axios';
 import { HttpError } from '../../server/src/http/HttpError.js';
 import { memoryAccount } from './memoryAccount.js';
+import { memoryCards } from './memoryCards.js';
 import { memorySignIns } from './memorySignIns.js';
 
 const refusal = (status, code, message) => ({
@@ -29,6 +30,7 @@ export function memoryBackend({ url = 'https://footround.test' } = {}) {
   const accounts = new Map();
   const signIns = memorySignIns(account);
   const requests = [];
+  const cards = memoryCards({ url, answer, refusal });
   let faults = [];
 
   const tidy = email => email.trim().toLowerCase();
@@ -50,6 +52,7 @@ export function memoryBackend({ url = 'https://footround.test' } = {}) {
   };
 
   const routes = {
+    ...cards.routes,
     'DELETE /auth/session': ({ session }) => {
       signIns.end(each => each === session);
       return NO_CONTENT;
@@ -122,6 +125,7 @@ export function memoryBackend({ url = 'https://footround.test' } = {}) {
     adapter,
     requests,
     account,
+    cards,
     codeFor: email => signIns.codeFor(tidy(email)),
     expireTokens: signIns.expireTokens,
     endSessions: () => signIns.end(() => true),

@@ -65,6 +65,8 @@ export const payment = z.object({
   via: optional(field.oneOf(['cheque', 'reader'])),
   at: field.instant,
   providerRef: optional(text(LIMITS.line)),
+  // Card money that came when some or all of it was no longer owed.
+  late: optional(field.oneOf(['afterVoid', 'afterPayment'])),
   reversesId: optional(field.recordId),
   reversalKind: optional(field.oneOf(['refund', 'mistake', 'moved'])),
   reason: optional(text(LIMITS.address)),
