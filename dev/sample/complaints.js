@@ -1,0 +1,89 @@
+// What patients are seen for, and how each one's note tends to read. No
+// clinician has reviewed this wording.
+export const COMPLAINTS = {
+  thickNails: {
+    reason: 'Routine nail care',
+    subjective: [
+      'Nails catching on socks. Cannot reach feet.',
+      'No pain. Big toenails press in outdoor shoes.',
+      'Comfortable since last visit. No change in medication.',
+    ],
+    objective: 'Both first nails long and thickened. Skin intact.',
+    findings: {
+      left: { nails: ['Thickened'] },
+      right: { nails: ['Thickened'] },
+    },
+    assessment: 'Onychauxis of both first nails. Unable to self-care.',
+    plan: 'All nails cut and filed, thick nails reduced with a burr. Emollient applied.',
+    treatments: ['RFC'],
+    site: 'Both feet',
+  },
+  longNails: {
+    reason: 'Nail cutting',
+    subjective: [
+      'No concerns. Arthritis in the hands makes cutting hard.',
+      'Keeping well. Poor sight, so does not cut own nails.',
+    ],
+    objective: 'Nails long and otherwise healthy. Skin intact.',
+    findings: { left: { nails: ['Long'] }, right: { nails: ['Long'] } },
+    assessment: 'Healthy feet. Needs help with nail care.',
+    plan: 'All nails cut and filed, sulci cleared.',
+    treatments: ['NC'],
+    site: 'Both feet',
+  },
+  callus: {
+    reason: 'Routine care and hard skin',
+    subjective: [
+      'Burning under the ball of the foot after walking to the shops.',
+      'Comfortable for a month, then the hard skin came back.',
+    ],
+    objective: 'Diffuse callus under both forefeet. No breakdown beneath.',
+    findings: {
+      left: { callus: ['Forefoot'] },
+      right: { callus: ['Forefoot'] },
+    },
+    assessment: 'Pressure callus, with thinning of the fat pad.',
+    plan: 'Callus reduced, nails cut and filed. Advised cushioned insoles.',
+    treatments: ['RFC'],
+    site: 'Both feet',
+  },
+  corn: {
+    reason: 'Painful corn',
+    subjective: [
+      'Sharp pain in the right little toe in shoes.',
+      'Corn easier in wider shoes, but sore again this week.',
+    ],
+    objective: 'Hard corn on the right fifth toe. No redness or discharge.',
+    findings: { left: {}, right: { corns: ['Hard'] } },
+    assessment: 'Heloma durum from shoe pressure.',
+    plan: 'Corn enucleated and a silicone sleeve fitted. Nails cut and filed.',
+    treatments: ['RFC', 'CORN'],
+    site: 'Right foot, fifth toe',
+  },
+  fungalNail: {
+    reason: 'Fungal nail review',
+    subjective: [
+      'Using the lacquer most weeks. No pain.',
+      'Thinks the nail looks clearer at the base.',
+    ],
+    objective: 'Left first nail yellow and crumbling at the free edge.',
+    findings: { left: { nails: ['Fungal'] }, right: {} },
+    assessment: 'Likely onychomycosis, growing out slowly.',
+    plan: 'Nail thinned and cut back. To carry on with the lacquer.',
+    treatments: ['RFC', 'FUN'],
+    site: 'Left foot, first nail',
+  },
+  dryHeels: {
+    reason: 'Routine care and dry heels',
+    subjective: [
+      'Heels rough and catching on the sheets.',
+      'Using the cream when it is remembered. Heels less sore.',
+    ],
+    objective: 'Dry skin on both heels, with shallow closed fissures.',
+    findings: { left: { skin: ['Dry'] }, right: { skin: ['Dry'] } },
+    assessment: 'Anhidrosis with heel fissures. No infection.',
+    plan: 'Heels reduced and smoothed. Urea cream each night.',
+    treatments: ['RFC'],
+    site: 'Both heels',
+  },
+};
