@@ -63,10 +63,14 @@ export async function startTestServer(env = {}) {
   const app = createApp(services);
   const http = httpClient(url);
 
-  /** Signs in with a real mailed code, asked for outside the rate limits. */
-  async function signIn(email = anEmail()) {
+  /** A real mailed code, asked for outside the rate limits. */
+  async function mailCode(email) {
     await sendCode(services, email);
-    const code = mail.codeFor(email);
+    return mail.codeFor(email);
+  }
+
+  async function signIn(email = anEmail()) {
+    const code = await mailCode(email);
     const session = bodyOf(await http.post('/auth/session', { email, code }));
     return signedInClient(http, { ...session, email });
   }
@@ -94,6 +98,7 @@ export async function startTestServer(env = {}) {
     mail,
     clock,
     logs,
+    mailCode,
     signIn,
     runJobs,
     close,

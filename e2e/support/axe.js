@@ -1,0 +1,17 @@
+import AxeBuilder from '@axe-core/playwright';
+
+const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+/** One line for each place where the page breaks WCAG 2.2 AA. */
+export async function axeViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(WCAG_AA)
+    // A phone's own scroll views take focus; only the browser's do not.
+    .disableRules('scrollable-region-focusable')
+    // The app has no frames, and this mode needs no second page.
+    .setLegacyMode()
+    .analyze();
+  return violations.flatMap(({ id, help, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${help}: ${html}`),
+  );
+}
