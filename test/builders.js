@@ -27,6 +27,9 @@ export const aPatient = builder({
   postcode: 'SY8 1AA',
 });
 
+export const aTextablePatient = fields =>
+  aPatient({ phone: '+447700900123', consentMessaging: true, ...fields });
+
 export const anAppointment = builder({
   start: '2027-03-16T10:00:00.000Z',
   durationMin: 45,
@@ -55,6 +58,18 @@ export const aPayment = builder({
   amountMinor: 2000,
   method: 'cash',
   at: '2027-03-16T10:50:00.000Z',
+});
+
+export const aRecommendation = builder({
+  title: 'Verruca treatment',
+  site: 'Left foot, heel',
+  advice: 'Keep it covered when swimming.',
+});
+
+export const aMessage = builder({
+  channel: 'sms',
+  body: 'See you on Tuesday.',
+  sentAt: '2027-03-15T18:00:00.000Z',
 });
 
 /** The data as a write on the wire. */

@@ -18,6 +18,8 @@ export const message = z.object({
   appointmentId: optional(field.recordId),
   invoiceId: optional(field.recordId),
   recommendationId: optional(field.recordId),
+  // The visit's start as the message gave it. A moved visit needs another.
+  visitAt: optional(field.instant),
   notSentAt: optional(field.instant),
 });
 
