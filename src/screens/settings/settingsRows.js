@@ -4,7 +4,14 @@ const practice = [];
 
 const visits = [];
 
-const messages = [];
+const messages = [
+  {
+    route: 'MessageTemplates',
+    icon: 'message-text-outline',
+    title: 'Message templates',
+    subtitle: 'The wording of reminders, invoices and advice',
+  },
+];
 
 const data = [
   {

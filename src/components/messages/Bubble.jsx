@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space } from '../../styles/theme.js';
+import { Text } from '../common/index.js';
+
+/** A message's `text` under an optional `heading`. `faded` is for one not sent. */
+export default function Bubble({ heading, text, faded, selectable }) {
+  return (
+    <View style={[styles.bubble, faded && styles.faded]}>
+      {heading ? (
+        <Text variant="caption" color={faded ? 'secondary' : 'onPrimarySoft'}>
+          {heading}
+        </Text>
+      ) : null}
+      <Text selectable={selectable} color={faded ? 'secondary' : 'onPrimary'}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    alignSelf: 'flex-end',
+    maxWidth: '88%',
+    gap: 2,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.card + space.xs,
+    borderBottomRightRadius: space.xs,
+    backgroundColor: colors.bubble,
+  },
+  faded: { backgroundColor: colors.border },
+});

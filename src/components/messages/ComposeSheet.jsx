@@ -1,0 +1,145 @@
+import { addressOf } from '@footround/domain/messages/recipients';
+import { TEMPLATES } from '@footround/domain/messages/templates';
+import { useState } from 'react';
+import { useQuery } from '../../hooks/useQuery.js';
+import { readyMessage } from '../../store/messages/readyMessages.js';
+import { messageTopics } from '../../store/messages/topics.js';
+import { Button, ChoiceChips, Loaded, Notice, Sheet } from '../common/index.js';
+import { addressLine, CHANNELS } from './channels.js';
+import DeliveryChoices from './DeliveryChoices.jsx';
+import MessageTextField from './MessageTextField.jsx';
+import MinutesLateChips from './MinutesLateChips.jsx';
+import ObstacleNotice from './ObstacleNotice.jsx';
+import { useSendMessage } from './useSendMessage.js';
+
+const keyOf = topic => JSON.stringify(topic.about);
+
+// Undefined while they are being read. The first is chosen to begin with.
+function useTopics(about) {
+  const { data, error } = useQuery(messageTopics, about, {
+    skip: Boolean(about.template),
+  });
+  const own = { label: 'Own words', about };
+  if (about.template || error) {
+    return [own];
+  }
+  return data && (about.appointmentId ? [...data, own] : [own, ...data]);
+}
+
+/**
+ * Shows a message for changing before it is sent, and closes with its log entry.
+ * `about` is as for readyMessages; with no `template`, those that suit are offered.
+ */
+export default function ComposeSheet({ about: opened, close }) {
+  const [chosen, setChosen] = useState({});
+  // By topic, so that looking at another loses no typing.
+  const [edits, setEdits] = useState({});
+  const [failure, setFailure] = useState(null);
+  const send = useSendMessage({ onError: setFailure });
+
+  const topics = useTopics(opened);
+  const topic = topics?.find(each => keyOf(each) === chosen.key) ?? topics?.[0];
+  const key = topic && keyOf(topic);
+  const { to, minutesLate } = { ...opened, ...chosen };
+  const query = useQuery(
+    readyMessage,
+    { ...topic?.about, to, minutesLate },
+    { skip: !topic, keepPrevious: true },
+  );
+  const ready = query.data;
+  const edited = edits[key] !== undefined;
+  const channel = ready?.recipient.channels.includes(chosen.channel)
+    ? chosen.channel
+    : ready?.channel;
+
+  function choose(choice) {
+    setChosen({ ...chosen, ...choice });
+    setFailure(null);
+  }
+
+  function edit(text) {
+    setEdits({ ...edits, [key]: text === ready.body ? undefined : text });
+    setFailure(null);
+  }
+
+  async function sendAndClose() {
+    const { about, body } = ready;
+    const sent = await send.run({ about, channel, body: edits[key] ?? body });
+    if (sent.value) {
+      close(sent.value);
+    }
+  }
+
+  return (
+    <Sheet
+      title={TEMPLATES[opened.template]?.label ?? 'New message'}
+      subtitle={
+        ready &&
+        addressLine(
+          ready.recipient.name,
+          addressOf(ready.recipient, channel),
+          channel,
+        )
+      }
+      dirty={Object.values(edits).some(Boolean)}
+      footer={
+        ready && (
+          <>
+            {failure && failure.code !== 'text' && (
+              <Notice tone="danger" body={failure.message} />
+            )}
+            <Button
+              label={CHANNELS[channel].action}
+              icon="send"
+              busy={send.busy}
+              disabled={Boolean(ready.blocked || query.error)}
+              onPress={sendAndClose}
+            />
+          </>
+        )
+      }
+    >
+      <Loaded query={query}>
+        {() => (
+          <>
+            {topics.length > 1 && (
+              <ChoiceChips
+                aria-label="Template"
+                scroll
+                options={topics.map(each => ({
+                  value: keyOf(each),
+                  label: each.label,
+                }))}
+                value={key}
+                onChange={value => choose({ key: value })}
+              />
+            )}
+            <ObstacleNotice
+              obstacle={ready.blocked}
+              patientId={opened.patientId}
+            />
+            {ready.about.template === 'runningLate' && (
+              <MinutesLateChips
+                value={ready.about.minutesLate}
+                disabled={edited}
+                onChange={value => choose({ minutesLate: value })}
+              />
+            )}
+            <MessageTextField
+              value={edits[key] ?? ready.body}
+              original={ready.body}
+              channel={channel}
+              error={failure?.code === 'text' ? failure.message : undefined}
+              onChange={edit}
+            />
+            <DeliveryChoices
+              ready={ready}
+              channel={channel}
+              onChoose={choose}
+            />
+          </>
+        )}
+      </Loaded>
+    </Sheet>
+  );
+}
