@@ -1,5 +1,7 @@
 import { auth } from './auth/feature.js';
+import { cards } from './cards/feature.js';
 import { health } from './health/feature.js';
+import { invoices } from './invoices/feature.js';
 import { rateLimits } from './rateLimits/feature.js';
 import { sync } from './sync/feature.js';
 
@@ -12,4 +14,4 @@ import { sync } from './sync/feature.js';
  * - `afterRestore(services)`, run on a restored backup before it is served. It
  *   must be safe to run twice.
  */
-export const FEATURES = [health, rateLimits, auth, sync];
+export const FEATURES = [health, rateLimits, auth, sync, invoices, cards];

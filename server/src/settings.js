@@ -7,6 +7,15 @@ export const isLoopback = ({ hostname }) =>
   ['localhost', '[::1]'].includes(hostname) ||
   (isIPv4(hostname) && hostname.startsWith('127.'));
 
+/** Whether this text is an https URL, or an http one on loopback. */
+export function isSecureUrl(given) {
+  const parsed = URL.canParse(given) && new URL(given);
+  return (
+    parsed.protocol === 'https:' ||
+    (parsed.protocol === 'http:' && isLoopback(parsed))
+  );
+}
+
 export const isPostgresUrl = text => /^postgres(ql)?:\/\//.test(text);
 
 const text = () => z.string('is not set');
@@ -19,9 +28,7 @@ const url = (isRight, message) =>
 
 const webUrl = url(
   given =>
-    (given.protocol === 'https:' ||
-      (given.protocol === 'http:' && isLoopback(given))) &&
-    given.href === given.origin + given.pathname,
+    isSecureUrl(given.href) && given.href === given.origin + given.pathname,
   'must be an https URL with no query (http only on loopback)',
 ).transform(given => new URL(given).href.replace(/\/+$/, ''));
 

@@ -35,14 +35,18 @@ export const refundRequest = z.object({
   reason: field.optional(field.text(LIMITS.address)),
 });
 
-/** Throws unless this much of a card payment can go back through the gateway. */
-export function checkRefund({ payment, leftMinor, amountMinor, currency }) {
+export function checkPaidByCard(payment) {
   if (payment.method !== 'card' || payment.reversesId) {
     throw new RuleError(
       'not_by_card',
       'Only a payment made by card from the link can be refunded to a card.',
     );
   }
+}
+
+/** Throws unless this much of a card payment can go back through the gateway. */
+export function checkRefund({ payment, leftMinor, amountMinor, currency }) {
+  checkPaidByCard(payment);
   if (leftMinor <= 0 || amountMinor > leftMinor) {
     throw new RuleError(
       'over_reversed',
