@@ -24,18 +24,20 @@ export const carerAsPayer = patient =>
     ? { name: patient.carerName, address: null, postcode: null }
     : null;
 
-/** The rate to charge today, if VAT is wanted. */
-export const vatRateFor = (practice, wanted = true) =>
-  wanted && practice.vatRegistered ? practice.vatRate : 0;
-
-/** The draft with its discount, VAT and total worked out from its lines. */
-export function priced(draft) {
+/**
+ * The draft with its discount, VAT and total worked out. If it has VAT on, that
+ * is at the practice's rate today, and only while the practice is registered.
+ */
+export function priced(draft, practice) {
+  const vatRate =
+    draft.vatRate && practice.vatRegistered ? practice.vatRate : 0;
   const { subtotalMinor } = invoiceTotals({ ...draft, discountMinor: 0 });
   const discountMinor = draft.discountRate
     ? shareOf(subtotalMinor, draft.discountRate)
     : draft.discountMinor;
-  const { vatMinor, totalMinor } = invoiceTotals({ ...draft, discountMinor });
-  return { ...draft, discountMinor, vatMinor, totalMinor };
+  const terms = { ...draft, discountMinor, vatRate };
+  const { vatMinor, totalMinor } = invoiceTotals(terms);
+  return { ...terms, vatMinor, totalMinor, paidMinor: 0 };
 }
 
 /** A draft as it starts. With no `billTo` it goes to the patient. */
@@ -45,16 +47,19 @@ export const newDraft = ({
   appointmentId = null,
   lines = [],
 }) =>
-  priced({
-    status: 'draft',
-    patientId: patient.id,
-    appointmentId,
-    lines,
-    discountMinor: 0,
-    discountRate: null,
-    vatRate: vatRateFor(practice),
-    billTo: patient.carerGetsInvoices ? carerAsPayer(patient) : null,
-  });
+  priced(
+    {
+      status: 'draft',
+      patientId: patient.id,
+      appointmentId,
+      lines,
+      discountMinor: 0,
+      discountRate: null,
+      vatRate: practice.vatRate,
+      billTo: patient.carerGetsInvoices ? carerAsPayer(patient) : null,
+    },
+    practice,
+  );
 
 /** Whoever an invoice is addressed to in the patient's place, or null. */
 export const otherPayerOf = invoice =>
@@ -62,14 +67,17 @@ export const otherPayerOf = invoice =>
 
 /** A draft of a void invoice. The patient's address is read afresh at issue. */
 export const correctionOf = (invoice, practice) =>
-  priced({
-    status: 'draft',
-    patientId: invoice.patientId,
-    appointmentId: invoice.appointmentId,
-    lines: invoice.lines,
-    discountMinor: invoice.discountMinor,
-    discountRate: invoice.discountRate,
-    vatRate: practice.vatRegistered ? invoice.vatRate : 0,
-    billTo: otherPayerOf(invoice),
-    correctsId: invoice.id,
-  });
+  priced(
+    {
+      status: 'draft',
+      patientId: invoice.patientId,
+      appointmentId: invoice.appointmentId,
+      lines: invoice.lines,
+      discountMinor: invoice.discountMinor,
+      discountRate: invoice.discountRate,
+      vatRate: invoice.vatRate,
+      billTo: otherPayerOf(invoice),
+      correctsId: invoice.id,
+    },
+    practice,
+  );

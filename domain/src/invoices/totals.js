@@ -1,3 +1,4 @@
+import { LIMITS } from '../limits.js';
 import { shareOf } from '../money.js';
 
 /** `vatRate` is the rate applied, so 0 where VAT is off. */
@@ -9,4 +10,18 @@ export function invoiceTotals({ lines, discountMinor, vatRate }) {
   const netMinor = subtotalMinor - discountMinor;
   const vatMinor = shareOf(netMinor, vatRate);
   return { subtotalMinor, vatMinor, totalMinor: netMinor + vatMinor };
+}
+
+/** Why these figures cannot stand, as `{ field, message }`, or null. */
+export function totalsProblem(invoice) {
+  const { subtotalMinor, totalMinor } = invoiceTotals(invoice);
+  if (invoice.discountMinor > subtotalMinor) {
+    const message = 'The discount is more than the subtotal';
+    return { field: 'discountMinor', message };
+  }
+  if (totalMinor > LIMITS.amountMinor) {
+    const message = 'The total is too large for one invoice';
+    return { field: 'totalMinor', message };
+  }
+  return null;
 }

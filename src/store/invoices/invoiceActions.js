@@ -28,9 +28,8 @@ async function assertStillDraft(tx, draft) {
 
 async function saveFromDraft(tx, draft, fields) {
   await assertStillDraft(tx, draft);
-  const { vatRegistered } = await tx.practice();
-  const vatRate = vatRegistered ? draft.vatRate : 0;
-  return tx.save('invoice', { ...priced({ ...draft, vatRate }), ...fields });
+  const practice = await tx.practice();
+  return tx.save('invoice', { ...priced(draft, practice), ...fields });
 }
 
 export const saveDraft = (tx, draft) =>

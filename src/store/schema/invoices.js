@@ -43,5 +43,7 @@ export default [
     ['takenOn TEXT'],
   ),
   'CREATE INDEX payments_by_invoice ON payments (invoiceId)',
+  'CREATE INDEX payments_by_day ON payments (takenOn) WHERE takenOn IS NOT NULL',
+  "CREATE INDEX conflicts_renumbered ON conflicts (recordId) WHERE kind = 'renumbered'",
   ...runningTotals,
 ];

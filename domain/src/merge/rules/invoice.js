@@ -1,30 +1,25 @@
 import { dequal } from 'dequal';
 import { dayIn } from '../../days.js';
 import { frozenAtIssue } from '../../invoices/issue.js';
-import { invoiceTotals } from '../../invoices/totals.js';
-import { LIMITS } from '../../limits.js';
+import { invoiceTotals, totalsProblem } from '../../invoices/totals.js';
 import { RuleError } from '../../RuleError.js';
 
 const invalid = message => new RuleError('invalid', message);
 
 function withCheckedTotals(invoice, sent, practice) {
   const vatRate = invoice.vatRate ?? (sent.vatMinor ? practice?.vatRate : 0);
-  const { subtotalMinor, ...totals } = invoiceTotals({
-    ...invoice,
-    vatRate: vatRate ?? 0,
-  });
-  if (invoice.discountMinor > subtotalMinor) {
-    throw invalid('discountMinor: The discount is more than the subtotal');
+  const rated = { ...invoice, vatRate: vatRate ?? 0 };
+  const problem = totalsProblem(rated);
+  if (problem) {
+    throw invalid(`${problem.field}: ${problem.message}`);
   }
-  if (totals.totalMinor > LIMITS.amountMinor) {
-    throw invalid('totalMinor: The total is too large for one invoice');
-  }
+  const { subtotalMinor, ...totals } = invoiceTotals(rated);
   for (const [name, minor] of Object.entries(totals)) {
     if ((sent[name] ?? minor) !== minor) {
       throw invalid(`${name}: The lines, discount and VAT rate make ${minor}`);
     }
   }
-  return { ...invoice, ...totals, vatRate: vatRate ?? 0 };
+  return { ...rated, ...totals };
 }
 
 function issue(invoice, practice, { set, context, write, claimNumber }) {
