@@ -26,13 +26,15 @@ function deriveVisit(set, id) {
   });
 }
 
+export const CANCELLED_BY_DELETION = {
+  status: 'cancelled',
+  cancelReason: 'Patient deleted',
+};
+
 function cancelFutureVisits(set, patientId, now) {
   for (const visit of set.where('appointment', 'patientId', patientId)) {
     if (visit.status === 'booked' && visit.start > toInstant(now)) {
-      set.amend('appointment', visit.id, {
-        status: 'cancelled',
-        cancelReason: 'Patient deleted',
-      });
+      set.amend('appointment', visit.id, CANCELLED_BY_DELETION);
     }
   }
 }

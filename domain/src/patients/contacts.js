@@ -15,3 +15,6 @@ export const peopleToCall = patient =>
       phone: tidyPhone(patient.carerPhone),
     },
   ].filter(person => person.phone);
+
+export const hasCarer = patient =>
+  Object.keys(patient).some(name => name.startsWith('carer') && patient[name]);

@@ -50,6 +50,23 @@ export const patientInput = today =>
     carerEmail: ifGiven(field.email),
   });
 
+/** For `superRefine`: a carer who gets things must have a name, and be reachable. */
+export function checkCarer(patient, context) {
+  const { carerGetsMessages, carerGetsInvoices } = patient;
+  if ((carerGetsMessages || carerGetsInvoices) && !patient.carerName) {
+    context.addIssue({
+      path: ['carerName'],
+      message: 'Enter who gets the messages or invoices',
+    });
+  }
+  if (carerGetsMessages && !patient.carerPhone && !patient.carerEmail) {
+    context.addIssue({
+      path: ['carerPhone'],
+      message: 'Enter a phone number or e-mail address for their messages',
+    });
+  }
+}
+
 const capitalised = word => word.charAt(0).toUpperCase() + word.slice(1);
 
 /** The fields that a search which found nobody can fill in for a new patient. */

@@ -25,6 +25,11 @@ function parse(typed) {
 /** The number as it is stored and dialled, or null if the text is not one. */
 export const tidyPhone = typed => parse(typed)?.number ?? null;
 
+/** The link that dials a number, or null if the text is not one. */
+export function callLink(phone) {
+  return parse(phone)?.getURI() ?? null;
+}
+
 /** "07700 900123", or "+353 87 123 4567" from abroad. */
 export function formatPhone(phone) {
   const number = parse(phone);

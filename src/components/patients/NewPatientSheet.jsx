@@ -27,9 +27,9 @@ export default function NewPatientSheet({ typed, close }) {
   });
 
   const submit = handleSubmit(async fields => {
-    const { value: patient } = await save.run(fields);
-    if (patient) {
-      close(patient);
+    const { value } = await save.run(fields);
+    if (value) {
+      close(value.patient);
     }
   });
 

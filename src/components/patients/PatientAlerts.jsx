@@ -4,8 +4,13 @@ import {
   describeAlert,
   FOOT_RISKS,
 } from '@footround/domain/patients/alerts';
+import { StyleSheet, View } from 'react-native';
+import { useSheets } from '../../hooks/useSheets.js';
+import { useTask } from '../../hooks/useTask.js';
+import { colors, layout, radius, space, tones } from '../../styles/theme.js';
 import { formatDate } from '../../utils/dates.js';
-import { Chip, Notice, Row, Text } from '../common/index.js';
+import { Button, Chip, Column, Icon, Row, Text } from '../common/index.js';
+import AlertsSheet from './AlertsSheet.jsx';
 
 const RISK_TONES = {
   low: 'good',
@@ -14,9 +19,16 @@ const RISK_TONES = {
   active: 'danger',
 };
 
-function FootRisk({ risk }) {
+function FootRisk({ risk, style }) {
   const { summary } = FOOT_RISKS.find(({ value }) => value === risk);
-  return <Chip icon="foot-print" label={summary} tone={RISK_TONES[risk]} />;
+  return (
+    <Chip
+      icon="foot-print"
+      label={summary}
+      tone={RISK_TONES[risk]}
+      style={style}
+    />
+  );
 }
 
 function AlertChips({ patient }) {
@@ -42,29 +54,50 @@ function AlertChips({ patient }) {
 }
 
 function AlertPanel({ patient }) {
+  const sheets = useSheets();
+  const edit = useTask(() => sheets.open(AlertsSheet, { patient }));
   const alerts = alertsOf(patient);
+  const asked = alertsAsked(patient);
+  const { ink, tint } = alerts.length ? tones.warning : tones.neutral;
+  const quietIcon = asked ? 'check-circle-outline' : 'help-circle-outline';
   return (
-    <Notice tone={alerts.length ? 'warning' : 'neutral'} title="Medical alerts">
-      {alerts.map(each => (
-        <Text key={each.alert}>{describeAlert(each)}</Text>
-      ))}
-      {!alerts.length && (
-        <Text>
-          {alertsAsked(patient)
-            ? `None, asked ${formatDate(patient.alertsAskedAt)}`
-            : 'Not asked'}
+    <View style={[styles.panel, { backgroundColor: tint }]}>
+      <Row gap="sm">
+        <Icon name={alerts.length ? 'alert' : quietIcon} color={ink} />
+        <Text role="heading" variant="strong" color={ink} style={layout.fill}>
+          Medical alerts
         </Text>
-      )}
-      {patient.footRisk && (
-        <Row>
-          <FootRisk risk={patient.footRisk} />
-        </Row>
-      )}
-    </Notice>
+        <Button
+          label={asked ? 'Change' : 'Ask now'}
+          aria-label={asked ? 'Change alerts' : 'Ask now about alerts'}
+          variant="quiet"
+          compact
+          onPress={edit.run}
+        />
+      </Row>
+      <Column gap="xs" align="flex-start" style={styles.lines}>
+        {alerts.map(({ alert, label, detail }) => (
+          <Text key={alert}>
+            <Text variant="strong">{label}</Text>
+            {detail ? `: ${detail}` : null}
+          </Text>
+        ))}
+        {!alerts.length && (
+          <Text>
+            {asked
+              ? `None, asked ${formatDate(patient.alertsAskedAt)}`
+              : 'Not asked'}
+          </Text>
+        )}
+        {patient.footRisk && (
+          <FootRisk risk={patient.footRisk} style={styles.risk} />
+        )}
+      </Column>
+    </View>
   );
 }
 
-/** A patient's medical alerts and foot risk: a panel, or chips if `compact`. */
+/** A patient's medical alerts and foot risk: a panel that can change them, or chips if `compact`. */
 export default function PatientAlerts({ patient, compact }) {
   return compact ? (
     <AlertChips patient={patient} />
@@ -72,3 +105,14 @@ export default function PatientAlerts({ patient, compact }) {
     <AlertPanel patient={patient} />
   );
 }
+
+const styles = StyleSheet.create({
+  panel: {
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    paddingBottom: space.md,
+    borderRadius: radius.card,
+  },
+  lines: { paddingRight: space.md },
+  risk: { marginTop: space.xs, backgroundColor: colors.card },
+});

@@ -89,8 +89,7 @@ export default function PatientPicker({
       data={rowsOf(found, suggested)}
       keyExtractor={row => row.patient.id}
       renderItem={({ item }) => <Choice {...item} onPick={close} />}
-      onEndReached={search.showMore}
-      keyboardShouldPersistTaps="handled"
+      {...search.listProps}
       ListEmptyComponent={
         <EmptyState
           icon="account-search-outline"

@@ -2,7 +2,7 @@
 import { localDay, toInstant } from '@footround/domain/days';
 import * as field from '@footround/domain/fields';
 import { LIMITS } from '@footround/domain/limits';
-import { consentFields, consentOf } from '@footround/domain/patients/consent';
+import { consentFields } from '@footround/domain/patients/consent';
 import { z } from 'zod';
 import { formatDate, toDate } from '../../utils/dates.js';
 
@@ -41,16 +41,6 @@ export const freshConsent = (given, today) => ({
   byOther: false,
   by: '',
 });
-
-export function consentValues(patient, kind, today) {
-  const { given, at, by } = consentOf(patient, kind);
-  return {
-    given,
-    day: at ? localDay(at) : today,
-    byOther: Boolean(by),
-    by: by ?? '',
-  };
-}
 
 /** The patient's fields for what the form holds. */
 export const consentChanges = (kind, { given, day, byOther, by }, now) =>

@@ -1,5 +1,5 @@
 import { peopleToCall } from '@footround/domain/patients/contacts';
-import { formatPhone } from '@footround/domain/patients/phones';
+import { callLink, formatPhone } from '@footround/domain/patients/phones';
 import { useRuntime } from '../../hooks/useRuntime.js';
 import { useSheets } from '../../hooks/useSheets.js';
 import { useTask } from '../../hooks/useTask.js';
@@ -42,7 +42,7 @@ export default function useCallPatient() {
     const person =
       people.length > 1 ? await sheets.open(CallSheet, { people }) : people[0];
     if (person) {
-      await device.sharing.openUrl(`tel:${person.phone}`);
+      await device.sharing.openUrl(callLink(person.phone));
     }
   }).run;
 }

@@ -1,4 +1,6 @@
 import { identityKey } from '@footround/domain/patients/duplicates';
+import { useState } from 'react';
+import { v4 as uuid } from 'uuid';
 import { useRuntime } from '../../hooks/useRuntime.js';
 import { useSheets } from '../../hooks/useSheets.js';
 import { useTask } from '../../hooks/useTask.js';
@@ -10,15 +12,17 @@ import DuplicateSheet from './DuplicateSheet.jsx';
 
 /**
  * Saves a new patient, or changes to `stored`, after pointing out any likely
- * duplicate. The task's value is the patient to go on with, who may be that
- * duplicate, or undefined to keep editing.
+ * duplicate. The task's value is `{ patient, saved }`, where a patient not saved
+ * is the duplicate that was chosen instead; or null, to keep editing.
  */
 export function useSavePatient(stored) {
   const runtime = useRuntime();
   const sheets = useSheets();
+  // Fixed from the start, so that a second tap cannot add them twice.
+  const [id] = useState(() => stored?.id ?? uuid());
 
   return useTask(async changes => {
-    const person = { ...stored, ...changes };
+    const person = { ...stored, ...changes, id };
     const samePerson = stored && identityKey(stored) === identityKey(person);
     const matches = samePerson
       ? []
@@ -28,10 +32,14 @@ export function useSavePatient(stored) {
         matches,
         canChoose: !stored,
       });
-      if (answer?.existing !== null) {
-        return answer?.existing;
+      if (!answer) {
+        return null;
+      }
+      if (answer.existing) {
+        return { patient: answer.existing, saved: false };
       }
     }
-    return runtime.store.act(savePatient, { ...changes, id: stored?.id });
+    const patient = await runtime.store.act(savePatient, { ...changes, id });
+    return { patient, saved: true };
   });
 }

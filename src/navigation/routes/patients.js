@@ -1,3 +1,17 @@
+import PatientFormScreen from '../../screens/patients/PatientFormScreen.jsx';
+import PatientScreen from '../../screens/patients/PatientScreen.jsx';
+import PatientsScreen from '../../screens/patients/PatientsScreen.jsx';
+
+const getId = ({ params }) => params?.patientId;
+
 export default {
-  screens: [],
+  tab: {
+    name: 'Patients',
+    component: PatientsScreen,
+    icon: 'account-group-outline',
+  },
+  screens: [
+    { name: 'Patient', component: PatientScreen, getId },
+    { name: 'PatientForm', component: PatientFormScreen, getId },
+  ],
 };

@@ -1,3 +1,7 @@
+import { toInstant } from '@footround/domain/days';
+import { sameAddress } from '@footround/domain/diary/places';
+import { CANCELLED_BY_DELETION } from '@footround/domain/merge/derive';
+import { fullAddress } from '@footround/domain/patients/address';
 import { isLikelyDuplicate } from '@footround/domain/patients/duplicates';
 import { defineQuery } from '../defineQuery.js';
 
@@ -24,4 +28,35 @@ export const likelyDuplicates = defineQuery(['patient'], async (db, person) => {
   );
 });
 
-export const savePatient = (tx, fields) => tx.save('patient', fields);
+/** A patient's booked visits that are still to come. */
+export const visitsAhead = (db, patientId) =>
+  db.records(
+    `SELECT data FROM appointments
+     WHERE patientId = ? AND start > ? AND status = 'booked'`,
+    [patientId, toInstant(db.now())],
+  );
+
+const changeVisits = (tx, visits, fields) =>
+  tx.saveAll(
+    'appointment',
+    visits.map(({ id }) => ({ id, ...fields })),
+  );
+
+/** Saves a patient's fields. If they have moved house, their visits at home follow. */
+export async function savePatient(tx, fields) {
+  const before = await tx.get('patient', fields.id);
+  const patient = await tx.save('patient', fields);
+  if (before && fullAddress(before) !== fullAddress(patient)) {
+    const atHome = (await visitsAhead(tx, patient.id)).filter(visit =>
+      sameAddress(visit.address, fullAddress(before)),
+    );
+    await changeVisits(tx, atHome, { address: fullAddress(patient) });
+  }
+  return patient;
+}
+
+/** Refused while an invoice is unpaid. Their visits to come are cancelled. */
+export async function deletePatient(tx, id) {
+  await tx.save('patient', { id, archived: true });
+  await changeVisits(tx, await visitsAhead(tx, id), CANCELLED_BY_DELETION);
+}

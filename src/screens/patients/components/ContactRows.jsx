@@ -1,0 +1,69 @@
+import { mapsLink } from '@footround/domain/diary/places';
+import { fullAddress } from '@footround/domain/patients/address';
+import { hasCarer } from '@footround/domain/patients/contacts';
+import { callLink, formatPhone } from '@footround/domain/patients/phones';
+import { ListGroup } from '../../../components/common/index.js';
+import { useRuntime } from '../../../hooks/useRuntime.js';
+import { useTask } from '../../../hooks/useTask.js';
+import Detail from './Detail.jsx';
+
+function whatCarerGets({ carerGetsMessages, carerGetsInvoices }) {
+  if (carerGetsMessages) {
+    return carerGetsInvoices ? 'Messages and invoices' : 'Messages';
+  }
+  return carerGetsInvoices ? 'Invoices' : null;
+}
+
+/** How to reach a patient, and their carer if they have one. */
+export default function ContactRows({ patient }) {
+  const { sharing } = useRuntime().device;
+  const open = useTask(url => sharing.openUrl(url)).run;
+  const { phone, email, accessNotes, carerName, carerPhone, carerEmail } =
+    patient;
+  const address = fullAddress(patient);
+  const carerGets = whatCarerGets(patient);
+
+  const calling = (label, number) =>
+    callLink(number) && {
+      label,
+      icon: 'phone-outline',
+      onPress: () => open(callLink(number)),
+    };
+
+  return (
+    <>
+      <ListGroup title="Contact">
+        <Detail
+          label="Address"
+          value={address}
+          action={{
+            label: 'Open in maps',
+            icon: 'navigation-variant-outline',
+            onPress: () => open(mapsLink(address, sharing.platform)),
+          }}
+        />
+        {accessNotes ? (
+          <Detail label="Access notes" value={accessNotes} />
+        ) : null}
+        <Detail
+          label="Phone"
+          value={formatPhone(phone)}
+          action={calling('Call the patient', phone)}
+        />
+        <Detail label="E-mail" value={email} />
+      </ListGroup>
+      {hasCarer(patient) && (
+        <ListGroup title="Carer or relative">
+          <Detail label="Name" value={carerName} />
+          <Detail
+            label="Phone"
+            value={formatPhone(carerPhone)}
+            action={calling('Call the carer', carerPhone)}
+          />
+          {carerEmail ? <Detail label="E-mail" value={carerEmail} /> : null}
+          {carerGets && <Detail label="Gets" value={carerGets} />}
+        </ListGroup>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Column, Tabs, useReveal } from '../../../components/common/index.js';
+import { profileTabs } from '../profileTabs.js';
+import ConsentRows from './ConsentRows.jsx';
+import ContactRows from './ContactRows.jsx';
+import DeleteButton from './DeleteButton.jsx';
+import HealthRows from './HealthRows.jsx';
+
+const DETAILS = { value: 'details', label: 'Details' };
+
+/** The profile's tabs, and the one that is open. */
+export default function ProfileSections({ patient, tab }) {
+  const navigation = useNavigation();
+  const frame = useRef(null);
+  const { reveal } = useReveal();
+  const { height } = useWindowDimensions();
+  const { value, component: Section } =
+    profileTabs.find(each => each.value === tab) ?? DETAILS;
+
+  useEffect(() => {
+    if (tab) {
+      reveal(frame.current);
+    }
+  }, [tab, reveal]);
+
+  // Its least height keeps the tabs still while the next one loads.
+  return (
+    <Column ref={frame} collapsable={false} style={{ minHeight: height * 0.8 }}>
+      <Tabs
+        options={[DETAILS, ...profileTabs]}
+        value={value}
+        onChange={chosen => navigation.setParams({ tab: chosen })}
+      />
+      {Section ? (
+        <Section patientId={patient.id} />
+      ) : (
+        <>
+          <ContactRows patient={patient} />
+          <ConsentRows patient={patient} />
+          <HealthRows patient={patient} />
+          {!patient.archived && <DeleteButton patient={patient} />}
+        </>
+      )}
+    </Column>
+  );
+}
