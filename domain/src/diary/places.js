@@ -1,9 +1,8 @@
 import { match, toOutcode } from 'postcode';
-
-export const homeAddress = patient => `${patient.address}, ${patient.postcode}`;
+import { fullAddress } from '../patients/address.js';
 
 export const visitAddress = (visit, patient) =>
-  visit.address?.trim() || homeAddress(patient);
+  visit.address?.trim() || fullAddress(patient);
 
 /** The postcode district of a visit's address, or failing that the patient's. */
 export function visitDistrict(visit, patient) {

@@ -1,7 +1,10 @@
 import { addDays, daysBetween, localClock, localDay } from '../days.js';
 import { addWeeks, instantAt } from './times.js';
 
-export const REPEAT_LIMITS = { weeks: 52, visits: 26 };
+export const REPEAT_LIMITS = {
+  weeks: { min: 1, max: 104 },
+  count: { min: 2, max: 26 },
+};
 
 /** The starts of `count` visits, the first at `start` and then every few weeks. */
 export const repeatStarts = (start, { weeks, count }) =>

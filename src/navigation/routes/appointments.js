@@ -1,3 +1,10 @@
+import AppointmentScreen from '../../screens/appointments/AppointmentScreen.jsx';
+
 export default {
-  screens: [],
+  screens: [
+    {
+      name: 'Appointment',
+      component: AppointmentScreen,
+    },
+  ],
 };

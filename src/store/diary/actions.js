@@ -7,7 +7,7 @@ import {
 import { visitAddress } from '@footround/domain/diary/places';
 import { visitSpan } from '@footround/domain/diary/times';
 import { RuleError } from '@footround/domain/RuleError';
-import { visitsDuring, withFollowing } from './reads.js';
+import { visitsDuring, visitsFollowing } from './reads.js';
 
 async function storedVisit(tx, id) {
   const visit = await tx.get('appointment', id);
@@ -80,10 +80,10 @@ export const moveVisit = async (tx, change) =>
 /** Cancels a visit, and with `following` the rest of its series. */
 export async function cancelVisit(tx, { id, reason, following }) {
   const first = await storedVisit(tx, id);
-  const visits = following ? await withFollowing(tx, first) : [first];
+  const later = following ? await visitsFollowing(tx, first) : [];
   return tx.saveAll(
     'appointment',
-    visits.map(visit => ({
+    [first, ...later].map(visit => ({
       id: visit.id,
       status: statusAfter(visit, 'cancel'),
       cancelReason: reason,

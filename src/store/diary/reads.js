@@ -20,16 +20,14 @@ export const timeOffIn = (db, { from, to }) =>
     toInstant(to),
   ]);
 
-/** This visit and the later booked ones of its series, in time order. */
-export async function withFollowing(db, visit) {
-  const following = await db.records(
+/** The later booked visits of a visit's series, in time order. */
+export const visitsFollowing = (db, visit) =>
+  db.records(
     `SELECT data FROM appointments
      WHERE patientId = ? AND start > ? AND seriesId = ? AND status = 'booked'
      ORDER BY start`,
     [visit.patientId, visit.start, visit.seriesId],
   );
-  return [visit, ...following];
-}
 
 export const placeOf = (visit, patient) => ({
   address: visitAddress(visit, patient),

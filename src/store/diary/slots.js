@@ -5,8 +5,16 @@ import {
   nearestFreeStarts,
   suggestSlots,
 } from '@footround/domain/diary/slots';
-import { addWeeks, daysFrom, daySpan } from '@footround/domain/diary/times';
-import { bookingWarnings } from '@footround/domain/diary/warnings';
+import {
+  addWeeks,
+  daysFrom,
+  daySpan,
+  visitSpan,
+} from '@footround/domain/diary/times';
+import {
+  bookingWarnings,
+  timeOffDuring,
+} from '@footround/domain/diary/warnings';
 import { defineQuery } from '../defineQuery.js';
 import { diaryDuring, placeOf } from './reads.js';
 
@@ -69,7 +77,7 @@ export const slotSuggestions = defineQuery(
       const days = daysFrom(day, count);
       const slots = suggestSlots(placed, diary, { days, earliest });
       if (slots.length) {
-        return slots;
+        return slots.map(slot => ({ ...slot, district: placed.district }));
       }
     }
     return [];
@@ -77,8 +85,8 @@ export const slotSuggestions = defineQuery(
 );
 
 /**
- * What would come of saving these visits together. By id: the `clash` message,
- * with the `nearest` free starts, or else any `warnings`.
+ * What would come of saving these visits together. By id: the `clash` message
+ * or any `warnings`, and for a clash or time off the `nearest` free starts.
  */
 export const bookingChecks = defineQuery(DIARY, async (db, planned) => {
   const ids = new Set(planned.map(visit => visit.id));
@@ -98,14 +106,17 @@ export const bookingChecks = defineQuery(DIARY, async (db, planned) => {
     );
   }
 
+  const travel = (await db.practice()).travelMin * MINUTE_MS;
   const checks = {};
   for (const visit of planned) {
-    const thatDay = daySpan(localDay(visit.start));
-    const diary = asPlanned(await diaryDuring(db, thatDay));
+    const { from, to } = visitSpan(visit);
+    const around = { from: from - travel, to: to + travel };
+    const diary = asPlanned(await diaryDuring(db, around));
     const clash = findClash(visit, diary.visits);
+    const blocked = clash ?? timeOffDuring(visit, diary);
     checks[visit.id] = {
       clash: clash && clashMessage(clash),
-      nearest: (clash && (await nearestTo(visit)))?.sort() ?? [],
+      nearest: (blocked && (await nearestTo(visit)))?.sort() ?? [],
       warnings: clash ? [] : bookingWarnings(visit, diary),
     };
   }

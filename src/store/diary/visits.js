@@ -6,7 +6,7 @@ import {
   describeVisits,
   timeOffIn,
   visitsDuring,
-  withFollowing,
+  visitsFollowing,
 } from './reads.js';
 
 const SHOWN = ['appointment', 'patient'];
@@ -32,7 +32,7 @@ export const diaryDays = defineQuery(
   }),
 );
 
-/** One described visit, with how many booked ones follow it in its series. */
+/** One described visit, with the booked ones `following` it in its series. */
 export const visitById = defineQuery(SHOWN, async (db, id) => {
   const stored = await db.get('appointment', id);
   if (!stored) {
@@ -40,19 +40,36 @@ export const visitById = defineQuery(SHOWN, async (db, id) => {
   }
   const neighbours = await visitsDuring(db, visitSpan(stored));
   const [visit] = await describeVisits(db, [stored], neighbours);
-  const series = await withFollowing(db, stored);
-  return visit && { ...visit, following: series.length - 1 };
+  return visit && { ...visit, following: await visitsFollowing(db, stored) };
 });
 
-/** A patient's latest `limit` visits, newest first, and whether there are `more`. */
+const startOfToday = db => toInstant(daySpan(localDay(db.now())).from);
+
+const upcomingVisits = (db, patientId) =>
+  db.records(
+    `SELECT data FROM appointments
+     WHERE patientId = ? AND start >= ? AND status = 'booked' ORDER BY start`,
+    [patientId, startOfToday(db)],
+  );
+
+/**
+ * A patient's `upcoming` visits, then up to `limit` of their others as `earlier`,
+ * newest first, and whether there are `more`.
+ */
 export const patientVisits = defineQuery(
   ['appointment'],
   async (db, { patientId, limit }) => {
-    const visits = await db.records(
-      'SELECT data FROM appointments WHERE patientId = ? ORDER BY start DESC LIMIT ?',
-      [patientId, limit + 1],
+    const earlier = await db.records(
+      `SELECT data FROM appointments
+       WHERE patientId = ? AND (start < ? OR status <> 'booked')
+       ORDER BY start DESC LIMIT ?`,
+      [patientId, startOfToday(db), limit + 1],
     );
-    return { visits: visits.slice(0, limit), more: visits.length > limit };
+    return {
+      upcoming: await upcomingVisits(db, patientId),
+      earlier: earlier.slice(0, limit),
+      more: earlier.length > limit,
+    };
   },
 );
 
@@ -65,12 +82,7 @@ export const lastAndNextVisit = defineQuery(
        ORDER BY start DESC LIMIT 1`,
       [patientId],
     );
-    const [next = null] = await db.records(
-      `SELECT data FROM appointments
-       WHERE patientId = ? AND start >= ? AND status = 'booked'
-       ORDER BY start LIMIT 1`,
-      [patientId, toInstant(daySpan(localDay(db.now())).from)],
-    );
+    const [next = null] = await upcomingVisits(db, patientId);
     return { last, next };
   },
 );

@@ -1,0 +1,144 @@
+import { localDay } from '@footround/domain/days';
+import { fullName } from '@footround/domain/records/patient';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TARGET } from '../../styles/theme.js';
+import { countOf } from '../../utils/words.js';
+import {
+  Button,
+  FormField,
+  Notice,
+  Sheet,
+  SwitchRow,
+} from '../common/index.js';
+import DurationField from './booking/DurationField.jsx';
+import LaterVisits from './booking/LaterVisits.jsx';
+import PatientField from './booking/PatientField.jsx';
+import RepeatFields from './booking/RepeatFields.jsx';
+import SlotSuggestions from './booking/SlotSuggestions.jsx';
+import TimeNotices from './booking/TimeNotices.jsx';
+import { useBookingForm } from './booking/useBookingForm.js';
+import { useBookingPlan } from './booking/useBookingPlan.js';
+import { useSaveBooking } from './booking/useSaveBooking.js';
+import DayAndTime from './DayAndTime.jsx';
+import ReasonField from './ReasonField.jsx';
+
+const REASONS = [
+  'Routine care',
+  'First visit',
+  'Diabetic foot check',
+  'Follow-up',
+];
+
+const bookLabel = count => (count > 1 ? `Book ${count} visits` : 'Book visit');
+
+/**
+ * Books a visit, from any of `patientId`, `start` (or the `day` to look from),
+ * `durationMin`, `address` and `reason`; or edits a `visit` from visitById.
+ * It closes with the saved visit.
+ */
+export default function BookingSheet({ visit, close, ...given }) {
+  const { form, values, patient, suggestions, suggestFrom } = useBookingForm(
+    visit ?? given,
+  );
+  const { control, handleSubmit, setValue, formState } = form;
+  const plan = useBookingPlan(values, visit && [visit, ...visit.following]);
+  const [first] = plan.visits;
+  const body = useRef(null);
+  const notices = useRef(null);
+  const laterVisits = useRef(null);
+
+  const save = useSaveBooking({
+    editing: Boolean(visit),
+    onSaved: close,
+    onClash: start =>
+      body.current.reveal(
+        (start === values.start ? notices : laterVisits).current,
+      ),
+  });
+  const pick = start =>
+    setValue('start', start, { shouldDirty: true, shouldValidate: true });
+
+  return (
+    <Sheet
+      title={visit ? 'Edit appointment' : 'New appointment'}
+      subtitle={visit && fullName(visit.patient)}
+      dirty={Object.keys(formState.dirtyFields).length > 0}
+      bodyRef={body}
+      footer={
+        <Button
+          label={visit ? 'Save changes' : bookLabel(plan.kept.length)}
+          busy={save.busy}
+          onPress={handleSubmit(checked => save.run(checked, plan.kept))}
+        />
+      }
+    >
+      {!visit && (
+        <FormField
+          control={control}
+          name="patientId"
+          as={PatientField}
+          patient={patient}
+          day={values.start ? localDay(values.start) : given.day}
+        />
+      )}
+      <SlotSuggestions
+        query={suggestions}
+        value={values.start}
+        onChange={pick}
+      />
+      <FormField
+        control={control}
+        name="start"
+        as={DayAndTime}
+        onChange={start => suggestFrom(localDay(start))}
+      />
+      {first?.check && (
+        <TimeNotices ref={notices} visit={first} onPick={pick} />
+      )}
+      {plan.error && <Notice tone="danger" body={plan.error.message} />}
+      <FormField
+        control={control}
+        name="durationMin"
+        as={DurationField}
+        label="Duration"
+      />
+      <FormField
+        control={control}
+        name="address"
+        label="Visit address"
+        kind="name"
+        multiline
+        inputStyle={styles.address}
+      />
+      <FormField
+        control={control}
+        name="reason"
+        as={ReasonField}
+        common={REASONS}
+        optional
+        scroll
+      />
+      {!visit && <RepeatFields form={form} patient={patient} />}
+      {visit?.following.length > 0 && (
+        <FormField
+          control={control}
+          name="following"
+          as={SwitchRow}
+          label="Change the following visits too"
+          hint={`${countOf(visit.following.length, 'later visit')} in this series`}
+        />
+      )}
+      {plan.visits.length > 1 && (
+        <View ref={laterVisits} collapsable={false}>
+          <LaterVisits
+            plan={plan}
+            skippedText={visit ? 'Stays as it was' : 'Will not be booked'}
+          />
+        </View>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ address: { minHeight: TARGET } });

@@ -1,0 +1,29 @@
+import { localDay } from '@footround/domain/days';
+import { StyleSheet } from 'react-native';
+import { useToday } from '../../../hooks/useNow.js';
+import { formatTime } from '../../../utils/dates.js';
+import { ChoiceChip, Row } from '../../common/index.js';
+import { formatStart } from '../visitWords.js';
+
+/** The free starts nearest to a planned `visit` that clashes, a tap each. */
+export default function NearestTimes({ visit, onPick }) {
+  const today = useToday();
+  const labelOf = start =>
+    localDay(start) === localDay(visit.start)
+      ? formatTime(start)
+      : formatStart(start, today);
+  return (
+    <Row gap="sm" wrap style={styles.chips}>
+      {visit.check.nearest.map(start => (
+        <ChoiceChip
+          key={start}
+          label={labelOf(start)}
+          aria-label={`Move to ${labelOf(start)}`}
+          onPress={() => onPick(start)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { rowGap: 0 } });

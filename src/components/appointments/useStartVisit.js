@@ -1,0 +1,46 @@
+import { localDay } from '@footround/domain/days';
+import { useNavigation } from '@react-navigation/native';
+import { useRuntime } from '../../hooks/useRuntime.js';
+import { useSheets } from '../../hooks/useSheets.js';
+import { useTask } from '../../hooks/useTask.js';
+import { startVisit, startVisitEarly } from '../../store/diary/actions.js';
+import { patientById } from '../../store/patients/patients.js';
+import { formatLongDay } from '../../utils/dates.js';
+import ConsentSheet from '../patients/ConsentSheet.jsx';
+
+/**
+ * A task whose `run(visit)` asks for consent if there is none, starts the visit
+ * and opens its note.
+ */
+export function useStartVisit() {
+  const navigation = useNavigation();
+  const runtime = useRuntime();
+  const sheets = useSheets();
+
+  async function hasConsent({ patientId }) {
+    const patient = await runtime.store.read(patientById, patientId);
+    return (
+      patient.consentTreatment ||
+      sheets.open(ConsentSheet, {
+        patient,
+        kind: 'treatment',
+        confirmLabel: 'Record consent and start',
+      })
+    );
+  }
+
+  const agreesToMove = ({ start }) =>
+    sheets.confirm({
+      title: 'Start this visit today?',
+      body: `It is booked for ${formatLongDay(start)}. It will move to now, so that the note has the right date.`,
+      confirmLabel: 'Move to now and start',
+    });
+
+  return useTask(async visit => {
+    const early = localDay(visit.start) > localDay(Date.now());
+    if ((await hasConsent(visit)) && (!early || (await agreesToMove(visit)))) {
+      await runtime.store.act(early ? startVisitEarly : startVisit, visit.id);
+      navigation.navigate('Note', { appointmentId: visit.id });
+    }
+  });
+}

@@ -1,0 +1,64 @@
+import { canMove } from '@footround/domain/diary/moves';
+import { useBooking } from '../../components/appointments/useBooking.js';
+import {
+  EmptyState,
+  IconButton,
+  Loaded,
+  Screen,
+} from '../../components/common/index.js';
+import PatientAlerts from '../../components/patients/PatientAlerts.jsx';
+import { useQuery } from '../../hooks/useQuery.js';
+import { visitById } from '../../store/diary/visits.js';
+import ContactButtons from './components/ContactButtons.jsx';
+import MainAction from './components/MainAction.jsx';
+import StatusNotice from './components/StatusNotice.jsx';
+import VisitActions from './components/VisitActions.jsx';
+import VisitSummary from './components/VisitSummary.jsx';
+
+function Details({ visit }) {
+  return (
+    <>
+      <StatusNotice visit={visit} />
+      <VisitSummary visit={visit} />
+      <ContactButtons visit={visit} />
+      <PatientAlerts patient={visit.patient} />
+      <VisitActions visit={visit} />
+    </>
+  );
+}
+
+export default function AppointmentScreen({ route }) {
+  const query = useQuery(visitById, route.params.appointmentId);
+  const openBooking = useBooking();
+  const visit = query.data;
+  return (
+    <Screen
+      title="Appointment"
+      actions={
+        visit &&
+        canMove(visit, 'edit') && (
+          <IconButton
+            icon="pencil-outline"
+            label="Edit appointment"
+            onPress={() => openBooking({ visit })}
+          />
+        )
+      }
+      footer={visit && <MainAction visit={visit} />}
+    >
+      <Loaded query={query} height={140}>
+        {found =>
+          found ? (
+            <Details visit={found} />
+          ) : (
+            <EmptyState
+              icon="calendar-remove-outline"
+              title="This visit isn’t on this phone"
+              hint="It was removed, or has not synced yet."
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
