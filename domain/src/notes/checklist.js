@@ -98,6 +98,7 @@ export const PULSES = tested({
 export const SENSATION = tested({
   key: 'sensation',
   title: 'Sensation',
+  longTitle: 'Sensation (monofilament)',
   sites: MONOFILAMENT_SITES,
   everySite: 'all five sites',
   terms: ['10 g felt', '10 g not felt'],

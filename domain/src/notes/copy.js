@@ -1,6 +1,6 @@
 // Copy last visit. Each function gives the fields of the draft that change.
 import { OBSERVATIONS, OTHER } from './checklist.js';
-import { eachFoot, findingsOf, otherText, withFinding } from './findings.js';
+import { combineFeet, eachFoot } from './findings.js';
 import { withPhrase } from './phrases.js';
 import { hasContent } from './sections.js';
 
@@ -27,20 +27,7 @@ export function copyVisit(draft, last, catalogue) {
   };
 }
 
-// Today's findings go on last, so they win where the two disagree.
-function confirmFoot(today, copied) {
-  let foot = { ...today, ...copiable(copied) };
-  for (const check of OBSERVATIONS) {
-    for (const finding of findingsOf(today, check)) {
-      foot = withFinding(foot, check, finding);
-    }
-  }
-  return { ...foot, other: withPhrase(otherText(today), otherText(copied)) };
-}
-
 export const confirmCopied = ({ footFindings, copiedFindings }) => ({
-  footFindings: eachFoot(side =>
-    confirmFoot(footFindings[side], copiedFindings?.[side] ?? {}),
-  ),
+  footFindings: combineFeet(footFindings, copiedFindings),
   copiedFindings: null,
 });

@@ -1,7 +1,8 @@
 // A foot's check is stored as a list of plain text, each entry a term with or
 // without a site: `nails: ['Long', '1st nail: Thickened']`. So a note reads the
 // same in any export, whatever becomes of the vocabulary. `other` is free text.
-import { FEET } from './checklist.js';
+import { FEET, OBSERVATIONS, TESTS, weightOf } from './checklist.js';
+import { withPhrase } from './phrases.js';
 
 const SEPARATOR = ': ';
 
@@ -96,16 +97,31 @@ export const isAllFelt = (feet, test) =>
     ),
   );
 
-/** Records a test as normal at every site that has no result yet. */
-export const withRestFelt = (feet, test) =>
-  eachFoot(side => {
-    const results = findingsOf(feet[side], test);
-    const rest = test.sites
-      .filter(site => !results.some(result => result.site === site))
-      .map(site => ({ term: test.terms[0], site }));
-    return holding(feet[side], test, [...results, ...rest]);
-  });
+export const hasAbnormalResult = (feet, test) =>
+  FEET.some(({ side }) =>
+    findingsOf(feet[side], test).some(
+      ({ term }) => weightOf(test, term) === 'worrying',
+    ),
+  );
+
+/** Records a test as normal at every site of both feet. */
+export const withAllFelt = (feet, test) =>
+  eachFoot(side => withSites(feet[side], test, test.terms[0], test.sites));
 
 /** Puts a check back to "Not assessed" on both feet. */
 export const withoutCheck = (feet, check) =>
   eachFoot(side => holding(feet[side], check, []));
+
+function combineFoot(winner, loser = {}) {
+  let foot = loser;
+  for (const check of [...OBSERVATIONS, ...TESTS]) {
+    for (const finding of findingsOf(winner, check)) {
+      foot = withFinding(foot, check, finding);
+    }
+  }
+  return { ...foot, other: withPhrase(otherText(winner), otherText(loser)) };
+}
+
+/** Two sets of findings as one. Where they disagree, the first wins. */
+export const combineFeet = (winner, loser) =>
+  eachFoot(side => combineFoot(winner[side], loser?.[side]));

@@ -8,6 +8,9 @@ export const isLocked = note => note?.status === 'locked';
 export const isEnteredInError = note =>
   note.addenda.some(addendum => addendum.enteredInError);
 
+/** Only such a note is copied, or counts in the foot history. */
+export const isStanding = note => isLocked(note) && !isEnteredInError(note);
+
 /** A draft stays open even if another phone has since undone the visit's start. */
 export const isWritable = (visit, note) =>
   note ? !isLocked(note) : visit.status === 'in_progress';
@@ -18,17 +21,22 @@ export const blankNote = ({ id, patientId }) => ({
 });
 
 /** A draft as it is signed. The merge refuses one with a section missing. */
-export const signNote = (draft, { visit, practice, catalogue, now }) => ({
-  ...draft,
-  status: 'locked',
-  lockedAt: toInstant(now),
-  signedBy: practice.regNumber
-    ? `${practice.displayName} (${practice.regNumber})`
-    : practice.displayName,
-  visitAt: visit.start,
-  treatmentNames: treatmentNamesOf(draft, catalogue),
-  copiedFindings: null,
-});
+export function signNote(draft, { visit, practice, catalogue, now }) {
+  if (isLocked(draft)) {
+    throw new RuleError('final', 'This note has already been locked.');
+  }
+  return {
+    ...draft,
+    status: 'locked',
+    lockedAt: toInstant(now),
+    signedBy: practice.regNumber
+      ? `${practice.displayName} (${practice.regNumber})`
+      : practice.displayName,
+    visitAt: visit.start,
+    treatmentNames: treatmentNamesOf(draft, catalogue),
+    copiedFindings: null,
+  };
+}
 
 export function withAddendum(note, { text, enteredInError }, now) {
   if (!isLocked(note)) {

@@ -1,4 +1,6 @@
 // Putting ready-made wording into a section, and taking it out again.
+import { SECTIONS } from './sections.js';
+
 const endsSentence = text => /[.!?]/.test(text.slice(-1));
 
 // Only as whole sentences or lines: "pain today." is not in "No pain today."
@@ -43,3 +45,12 @@ export const togglePhrase = (text, phrase) =>
   hasPhrase(text, phrase)
     ? withoutPhrase(text, phrase)
     : withPhrase(text, phrase);
+
+/** A draft's sections with a template's, or any others, added to them. */
+export const withWording = (draft, sections) =>
+  Object.fromEntries(
+    SECTIONS.map(({ key }) => [
+      key,
+      withPhrase(draft[key], sections[key] ?? ''),
+    ]),
+  );

@@ -1,3 +1,15 @@
+import DraftRecovery from '../../screens/notes/DraftRecovery.jsx';
+import NoteScreen from '../../screens/notes/NoteScreen.jsx';
+import NoteWordingScreen from '../../screens/notes/NoteWordingScreen.jsx';
+
 export default {
-  screens: [],
+  screens: [
+    {
+      name: 'Note',
+      component: NoteScreen,
+      getId: ({ params }) => params.appointmentId,
+    },
+    { name: 'NoteWording', component: NoteWordingScreen },
+  ],
+  services: [DraftRecovery],
 };

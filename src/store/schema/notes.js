@@ -2,6 +2,6 @@ import { recordTable } from './recordTable.js';
 
 export default [
   recordTable('notes', ['patientId', 'status']),
-  recordTable('noteTemplates'),
+  recordTable('noteTemplates', ['name']),
   recordTable('phraseLists'),
 ];

@@ -1,0 +1,61 @@
+import { FEET } from '@footround/domain/notes/checklist';
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Button, EmptyState, Row } from '../common/index.js';
+import FootHistoryTable, { HistoryKey } from './FootHistoryTable.jsx';
+
+const ROOM_FOR_FOUR = 375;
+
+/** Each foot across a few of these `notes` at a time, the newest first. */
+export default function FootHistory({ notes, onReadMore }) {
+  const { width, fontScale } = useWindowDimensions();
+  const columns = width / fontScale < ROOM_FOR_FOUR ? 3 : 4;
+  const [wanted, setWanted] = useState(0);
+  const from = Math.max(Math.min(wanted, notes.length - columns), 0);
+  const shown = notes.slice(from, from + columns);
+  const hasEarlier = from + columns < notes.length || Boolean(onReadMore);
+
+  function showEarlier() {
+    setWanted(from + columns);
+    if (from + 2 * columns > notes.length) {
+      onReadMore?.();
+    }
+  }
+
+  return (
+    <>
+      {(from > 0 || hasEarlier) && (
+        <Row spread wrap>
+          <Button
+            label="Later visits"
+            variant="secondary"
+            compact
+            disabled={from === 0}
+            onPress={() => setWanted(from - columns)}
+          />
+          <Button
+            label="Earlier visits"
+            variant="secondary"
+            compact
+            disabled={!hasEarlier}
+            onPress={showEarlier}
+          />
+        </Row>
+      )}
+      {shown.length ? (
+        <>
+          <HistoryKey />
+          {FEET.map(foot => (
+            <FootHistoryTable key={foot.side} {...foot} notes={shown} />
+          ))}
+        </>
+      ) : (
+        <EmptyState
+          icon="foot-print"
+          title="No foot history yet"
+          hint="Findings show here once their note is locked."
+        />
+      )}
+    </>
+  );
+}

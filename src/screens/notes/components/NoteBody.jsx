@@ -1,0 +1,61 @@
+import { hasContent, SECTIONS } from '@footround/domain/notes/sections';
+import { treatmentNamesOf } from '@footround/domain/notes/words';
+import { Fragment } from 'react';
+import {
+  Column,
+  Divider,
+  IconBox,
+  Row,
+  Text,
+} from '../../../components/common/index.js';
+import FeetChart from '../../../components/notes/FeetChart.jsx';
+import FeetInWords from '../../../components/notes/FeetInWords.jsx';
+import { layout } from '../../../styles/theme.js';
+import SectionLetter from './SectionLetter.jsx';
+
+function Part({ mark, title, text, children }) {
+  return (
+    <Column gap="sm">
+      <Row gap="sm">
+        {mark}
+        <Text role="heading" variant="heading" style={layout.fill}>
+          {title}
+        </Text>
+      </Row>
+      {hasContent(text) && <Text selectable>{text.trim()}</Text>}
+      {children ||
+        (!hasContent(text) && <Text color="secondary">Nothing recorded</Text>)}
+    </Column>
+  );
+}
+
+/** A whole note, to be read. */
+export default function NoteBody({ note, catalogue }) {
+  const feet = note.footFindings;
+  return (
+    <Column>
+      {SECTIONS.map(section => (
+        <Fragment key={section.key}>
+          <Part
+            mark={<SectionLetter section={section} />}
+            title={section.title}
+            text={note[section.key]}
+          >
+            {section.key === 'objective' && (
+              <>
+                {hasContent(feet) && <FeetChart feet={feet} />}
+                <FeetInWords feet={feet} />
+              </>
+            )}
+          </Part>
+          <Divider />
+        </Fragment>
+      ))}
+      <Part
+        mark={<IconBox icon="medical-bag" size={30} />}
+        title="Treatments"
+        text={treatmentNamesOf(note, catalogue).join('\n')}
+      />
+    </Column>
+  );
+}

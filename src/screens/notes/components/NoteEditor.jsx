@@ -1,0 +1,107 @@
+import { missingSections, SECTIONS } from '@footround/domain/notes/sections';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { Button, Loaded } from '../../../components/common/index.js';
+import { useRuntime } from '../../../hooks/useRuntime.js';
+import { useSheets } from '../../../hooks/useSheets.js';
+import { useTask } from '../../../hooks/useTask.js';
+import { lockNote } from '../../../store/notes/actions.js';
+import { useDraftSession } from '../useDraftSession.js';
+import DraftLostText from './DraftLostText.jsx';
+import EditorFooter from './EditorFooter.jsx';
+import FeetPanel from './FeetPanel.jsx';
+import FootRiskField from './FootRiskField.jsx';
+import LastNoteSheet from './LastNoteSheet.jsx';
+import NoteFrame from './NoteFrame.jsx';
+import QuickStart from './QuickStart.jsx';
+import SectionEditor from './SectionEditor.jsx';
+import SignSheet from './SignSheet.jsx';
+import TreatmentsCard from './TreatmentsCard.jsx';
+
+const [SUBJECTIVE, OBJECTIVE, ASSESSMENT, PLAN, EVALUATION] = SECTIONS;
+
+export default function NoteEditor({
+  visit,
+  patient,
+  catalogue,
+  lastNote,
+  lastTested,
+}) {
+  const navigation = useNavigation();
+  const runtime = useRuntime();
+  const sheets = useSheets();
+  const opened = useDraftSession(visit);
+  const session = opened.data;
+  const editors = useRef({}).current;
+  const [refused, setRefused] = useState(false);
+
+  const signing = useTask(async () => {
+    const { haptics } = runtime.device;
+    const [missing] = missingSections(session.state().draft);
+    if (missing) {
+      setRefused(true);
+      haptics.warning();
+      return editors[missing.key].reveal();
+    }
+    if (await sheets.open(SignSheet, { session, patient, catalogue })) {
+      if (!(await session.queue())) {
+        throw new Error(session.state().failure);
+      }
+      await runtime.store.act(lockNote, visit.id);
+      haptics.success();
+      navigation.replace('WrapUp', { appointmentId: visit.id });
+    }
+  });
+
+  const propsFor = section => ({
+    ref: editor => {
+      editors[section.key] = editor;
+    },
+    session,
+    section,
+    refused,
+  });
+
+  return (
+    <NoteFrame
+      {...{ visit, patient }}
+      actions={
+        lastNote && (
+          <Button
+            label="Last note"
+            variant="quiet"
+            compact
+            onPress={() =>
+              sheets.open(LastNoteSheet, { note: lastNote, catalogue })
+            }
+          />
+        )
+      }
+      footer={
+        session && <EditorFooter session={session} onSign={signing.run} />
+      }
+    >
+      <Loaded query={opened} height={160}>
+        {() => (
+          <>
+            <DraftLostText noteId={visit.id} {...{ session, catalogue }} />
+            <QuickStart {...{ session, lastNote, catalogue }} />
+            <SectionEditor {...propsFor(SUBJECTIVE)} />
+            <SectionEditor
+              {...propsFor(OBJECTIVE)}
+              above={<FeetPanel {...{ session, patient, lastTested }} />}
+            />
+            <SectionEditor
+              {...propsFor(ASSESSMENT)}
+              copiable
+              below={<FootRiskField patient={patient} />}
+            />
+            <TreatmentsCard {...{ session, catalogue }} />
+            <SectionEditor {...propsFor(PLAN)} copiable />
+            <SectionEditor {...propsFor(EVALUATION)} />
+          </>
+        )}
+      </Loaded>
+    </NoteFrame>
+  );
+}

@@ -1,0 +1,37 @@
+import { fullName } from '@footround/domain/records/patient';
+import { Button, Notice } from '../../../components/common/index.js';
+import { useDraftState } from '../useDraft.js';
+import CopiedAddenda from './CopiedAddenda.jsx';
+import DraftSheet from './DraftSheet.jsx';
+import NoteBody from './NoteBody.jsx';
+
+/** The note as it will stand, since much of it may have been copied unread. */
+export default function SignSheet({ session, patient, catalogue, close }) {
+  const note = useDraftState(session, state => state.draft);
+  return (
+    <DraftSheet
+      {...{ session, close }}
+      title="Lock this note?"
+      subtitle={`${fullName(patient)}. Once locked, it takes only addenda.`}
+      footer={
+        <Button
+          label="Lock note"
+          icon="lock-check-outline"
+          onPress={() => close(true)}
+        />
+      }
+    >
+      {note.copiedFindings && (
+        <Notice
+          tone="warning"
+          body="The copied findings were not confirmed, so they will be left out."
+        />
+      )}
+      {!note.treatmentsDone.length && (
+        <Notice tone="warning" body="No treatment is recorded." />
+      )}
+      <CopiedAddenda session={session} />
+      <NoteBody {...{ note, catalogue }} />
+    </DraftSheet>
+  );
+}
