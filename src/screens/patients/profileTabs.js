@@ -1,5 +1,9 @@
+import PatientNotes from '../../components/notes/PatientNotes.jsx';
+
 // The profile's tabs, in this order: visits, notes, recommendations, invoices,
 // messages. Each is `{ value, label, component }`. The component is given
 // `patientId` and drawn inside the profile's scrolling body, so it pages with a
 // button and holds no scrolling list of its own.
-export const profileTabs = [];
+export const profileTabs = [
+  { value: 'notes', label: 'Notes', component: PatientNotes },
+];

@@ -2,7 +2,14 @@
 
 const practice = [];
 
-const visits = [];
+const visits = [
+  {
+    route: 'NoteWording',
+    icon: 'text-box-edit-outline',
+    title: 'Phrases and templates',
+    subtitle: 'Your one-tap wording for notes',
+  },
+];
 
 const messages = [
   {
