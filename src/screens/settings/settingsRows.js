@@ -1,6 +1,19 @@
 // A row is `{ route, icon, title, subtitle, tone? }`, and opens its `route`.
 
-const practice = [];
+const practice = [
+  {
+    route: 'PracticeDetails',
+    icon: 'medical-bag',
+    title: 'Practice details',
+    subtitle: 'Names, bank details, invoices and VAT',
+  },
+  {
+    route: 'Catalogue',
+    icon: 'clipboard-list-outline',
+    title: 'Treatment Catalogue',
+    subtitle: 'Prices, lengths and usual advice',
+  },
+];
 
 const visits = [
   {

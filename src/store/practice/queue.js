@@ -1,14 +1,12 @@
-import { defineQuery } from '../defineQuery.js';
 import { withRecords } from '../outbox.js';
 
 /** `{ type, count }` for what is queued. Refused writes count if `withRefused`. */
-export const queuedByType = defineQuery(['outbox'], (db, options) =>
+export const queuedByType = (db, options) =>
   db.rows(
     `SELECT type, count(*) AS count FROM outbox WHERE ? OR refusal IS NULL
      GROUP BY type ORDER BY min(rank)`,
     [options?.withRefused ? 1 : 0],
-  ),
-);
+  );
 
 async function patientOf(db, type, data) {
   if (type === 'patient') {
@@ -20,7 +18,7 @@ async function patientOf(db, type, data) {
 }
 
 /** The first `limit` refused writes, parents first. `data` is null for a removal. */
-export const refusedWrites = defineQuery(['outbox'], async (db, limit) => {
+export async function refusedWrites(db, limit) {
   const entries = await db.rows(
     `SELECT type, id, removedAt, serverCopy, refusal FROM outbox
      WHERE refusal IS NOT NULL ORDER BY rank, seq LIMIT ?`,
@@ -42,4 +40,4 @@ export const refusedWrites = defineQuery(['outbox'], async (db, limit) => {
     });
   }
   return writes;
-});
+}

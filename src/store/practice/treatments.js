@@ -1,3 +1,4 @@
+import { assertDistinct } from '@footround/domain/practice/catalogue';
 import { defineQuery } from '../defineQuery.js';
 
 /** The catalogue by name. Pass `{ withArchived: true }` for all that it ever held. */
@@ -8,4 +9,7 @@ export const treatments = defineQuery(['treatment'], (db, options) =>
   ),
 );
 
-export const saveTreatment = (tx, fields) => tx.save('treatment', fields);
+export async function saveTreatment(tx, fields) {
+  assertDistinct(fields, await treatments(tx));
+  return tx.save('treatment', fields);
+}

@@ -1,0 +1,76 @@
+import { formatMoney } from '@footround/domain/money';
+import { alertsOf, describeAlert } from '@footround/domain/patients/alerts';
+import {
+  CONSENT_KINDS,
+  consentFields,
+  consentOf,
+} from '@footround/domain/patients/consent';
+import { formatDate } from '../../utils/dates.js';
+
+const toPatient = ({ patientId }) => ({
+  label: 'Open patient',
+  route: ['Patient', { patientId }],
+});
+
+const toInvoice = ({ recordId }) => ({
+  label: 'Open invoice',
+  route: ['Invoice', { invoiceId: recordId }],
+});
+
+function answerOf(fields, kind) {
+  const { given, withdrawn, at } = consentOf(fields, kind);
+  if (!given && !withdrawn) {
+    return 'not given';
+  }
+  return `${given ? 'given' : 'withdrawn'}${at ? ` on ${formatDate(at)}` : ''}`;
+}
+
+const consentKindOf = lost =>
+  CONSENT_KINDS.find(kind =>
+    Object.keys(consentFields(kind, {})).some(name => name in lost),
+  );
+
+const WORDS = {
+  alerts: conflict => ({
+    title: 'A medical alert was dropped',
+    body: `The version that was kept lacks this. ${alertsOf(conflict.lost).map(describeAlert).join('. ')}.`,
+    restore: 'Put it back',
+    dismiss: 'Leave it off',
+    open: toPatient(conflict),
+  }),
+  consent(conflict) {
+    const kind = consentKindOf(conflict.lost);
+    return {
+      title: `Two answers for consent to ${kind}`,
+      body: `It now stands as ${answerOf(conflict.patient ?? {}, kind)}. The other version had it as ${answerOf(conflict.lost, kind)}.`,
+      restore: 'Use the other',
+      dismiss: 'Keep as it stands',
+      open: toPatient(conflict),
+    };
+  },
+  noteText: ({ recordId }) => ({
+    title: 'A note was written twice',
+    body: 'One version was kept. Open the note to read what the other said, and add it if you want it.',
+    open: { label: 'Open note', route: ['Note', { appointmentId: recordId }] },
+  }),
+  renumbered: conflict => ({
+    title: 'An invoice has a new number',
+    body: `${conflict.lost.number} was already taken, so this invoice is ${conflict.invoice?.number ?? 'numbered afresh'}. If you wrote the old number down for anyone, tell them.`,
+    dismiss: 'Got it',
+    open: toInvoice(conflict),
+  }),
+  invoiceReplaced(conflict, currency) {
+    const { lines, totalMinor } = conflict.lost;
+    const items = lines.map(line => `${line.qty} × ${line.description}`);
+    return {
+      title: 'An invoice was already issued',
+      body: `The issued invoice stands. The other version came to ${formatMoney(totalMinor, currency)}, for ${items.join(', ') || 'no items'}. If that was right, void the invoice and issue a corrected copy.`,
+      dismiss: 'Got it',
+      open: toInvoice(conflict),
+    };
+  },
+};
+
+/** A conflict as `{ title, body, open }`, and the labels of `restore` and `dismiss` if it has them. */
+export const describeConflict = (conflict, currency) =>
+  WORDS[conflict.kind](conflict, currency);
