@@ -1,12 +1,13 @@
-import { localDay, toInstant } from '@footround/domain/days';
+import { DAY_MS, localDay, toInstant } from '@footround/domain/days';
 import { likeliestToBook } from '@footround/domain/patients/likely';
 import { defineQuery } from '../defineQuery.js';
 
 const SUGGESTED = 5;
 const NEW_SUGGESTED = 2;
 const CHANGES_READ = 20;
-// Ten weeks of full days.
-const VISITS_READ = 500;
+// Twelve weeks of full days, back from a little ahead, where cancellations are.
+const VISITS_READ = 600;
+const LOOK_AHEAD_MS = 14 * DAY_MS;
 
 const neverBooked = db =>
   db.rows(
@@ -33,7 +34,7 @@ async function notRebooked(db) {
          AND later.status NOT IN ('cancelled', 'no_show')
      )
      GROUP BY patients.id`,
-    [toInstant(db.now())],
+    [toInstant(db.now() + LOOK_AHEAD_MS)],
   );
   return rows.map(row => ({ ...row, lastDay: localDay(row.start) }));
 }
