@@ -1,7 +1,7 @@
-import { mapsLink } from '@footround/domain/diary/places';
 import { fullAddress } from '@footround/domain/patients/address';
 import { hasCarer } from '@footround/domain/patients/contacts';
 import { callLink, formatPhone } from '@footround/domain/patients/phones';
+import { useOpenMaps } from '../../../components/appointments/useOpenMaps.js';
 import { ListGroup } from '../../../components/common/index.js';
 import { useRuntime } from '../../../hooks/useRuntime.js';
 import { useTask } from '../../../hooks/useTask.js';
@@ -17,7 +17,8 @@ function whatCarerGets({ carerGetsMessages, carerGetsInvoices }) {
 /** How to reach a patient, and their carer if they have one. */
 export default function ContactRows({ patient }) {
   const { sharing } = useRuntime().device;
-  const open = useTask(url => sharing.openUrl(url)).run;
+  const openMaps = useOpenMaps();
+  const dial = useTask(number => sharing.openUrl(callLink(number))).run;
   const { phone, email, accessNotes, carerName, carerPhone, carerEmail } =
     patient;
   const address = fullAddress(patient);
@@ -27,7 +28,7 @@ export default function ContactRows({ patient }) {
     callLink(number) && {
       label,
       icon: 'phone-outline',
-      onPress: () => open(callLink(number)),
+      onPress: () => dial(number),
     };
 
   return (
@@ -39,7 +40,7 @@ export default function ContactRows({ patient }) {
           action={{
             label: 'Open in maps',
             icon: 'navigation-variant-outline',
-            onPress: () => open(mapsLink(address, sharing.platform)),
+            onPress: () => openMaps(address),
           }}
         />
         {accessNotes ? (

@@ -1,6 +1,7 @@
 import { peopleToCall } from '@footround/domain/patients/contacts';
 import { fullName } from '@footround/domain/records/patient';
 import { useNavigation } from '@react-navigation/native';
+import { useBooking } from '../../../components/appointments/useBooking.js';
 import {
   Button,
   IconButton,
@@ -15,6 +16,7 @@ import ProfileSections from './ProfileSections.jsx';
 
 function MainActions({ patient }) {
   const call = useCallPatient();
+  const book = useBooking();
   return (
     <Row gap="sm">
       {peopleToCall(patient).length > 0 && (
@@ -25,6 +27,12 @@ function MainActions({ patient }) {
           onPress={() => call(patient)}
         />
       )}
+      <Button
+        label="Book a visit"
+        icon="calendar-plus"
+        fill
+        onPress={() => book({ patientId: patient.id })}
+      />
     </Row>
   );
 }
