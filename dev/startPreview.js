@@ -25,7 +25,11 @@ const urlOf = ({ httpServer }) =>
 export async function startLivePreview(options) {
   const vite = await createServer({ configFile, server: listening(options) });
   await vite.listen();
-  return { url: urlOf(vite), close: () => vite.close() };
+  return {
+    url: urlOf(vite),
+    /** Shows a text beside the phone in every open page. */
+    announce: text => vite.ws.send('footround:announce', text),
+  };
 }
 
 /** Builds the app once, as for a release, and serves that. */

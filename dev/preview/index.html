@@ -9,7 +9,7 @@
   </head>
   <body>
     <main id="phone"></main>
-    <aside id="outside" aria-label="What the phone would open" hidden></aside>
+    <aside id="outside" aria-label="Outside the app" hidden></aside>
     <script type="module" src="./main.jsx"></script>
   </body>
 </html>

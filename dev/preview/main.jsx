@@ -2,6 +2,11 @@ import { createRoot } from 'react-dom/client';
 import App from '../../App.jsx';
 import { createBrowserDevice } from './device/browserDevice.js';
 import { loadFonts } from './fonts.js';
+import { showOutside } from './outside.js';
+
+import.meta.hot?.on('footround:announce', text =>
+  showOutside(text, { forMs: 30_000 }),
+);
 
 const root = createRoot(document.getElementById('phone'));
 const say = text => root.render(<p className="notice">{text}</p>);

@@ -1,5 +1,4 @@
-import { pushWrites } from '../../dev/sample/pushWrites.js';
-import { samplePractice } from '../../dev/sample/samplePractice.js';
+import { addSample } from '../../dev/sample/addSample.js';
 
 /**
  * A new account, as a client signed in to the server. `practice` is `none`
@@ -8,12 +7,7 @@ import { samplePractice } from '../../dev/sample/samplePractice.js';
 export async function createAccount({ server }, practice) {
   const account = await server.signIn();
   if (practice !== 'none') {
-    const { practitionerId } = account;
-    const now = server.clock.now();
-    await pushWrites(
-      account,
-      samplePractice({ practitionerId, now, size: practice }),
-    );
+    await addSample(account, { now: server.clock.now(), size: practice });
   }
   return account;
 }

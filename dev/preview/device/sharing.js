@@ -1,7 +1,6 @@
 import { handle } from '../handle.js';
+import { showOutside } from '../outside.js';
 import { switches } from '../switches.js';
-
-const SHOWN_MS = 6000;
 
 const APPS = [
   [/^sms:/, 'Messages'],
@@ -11,18 +10,8 @@ const APPS = [
   [/^(?!https?:)/, 'another app'],
 ];
 
-let hiding;
-
-function show(app, content) {
-  const panel = document.getElementById('outside');
-  // Drawn by CSS, so that a test that looks for a text finds only the app's.
-  panel.dataset.text = `A phone would open ${app}\n${content}`;
-  panel.hidden = false;
-  clearTimeout(hiding);
-  hiding = setTimeout(() => {
-    panel.hidden = true;
-  }, SHOWN_MS);
-}
+const show = (app, content) =>
+  showOutside(`A phone would open ${app}\n${content}`, { forMs: 6000 });
 
 export const sharing = {
   platform: switches.platform,

@@ -1,0 +1,34 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createWriteStream } from 'node:fs';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+
+const COMMAND = fileURLToPath(
+  new URL('../server/bin/footround-server.js', import.meta.url),
+);
+const WARNING_OR_WORSE = /^{"level":[456]0,/;
+
+/** Runs `footround-server serve`, and resolves once it is listening. */
+export async function spawnServer(settings, { logFile }) {
+  const server = spawn(process.execPath, [COMMAND, 'serve'], {
+    env: { ...process.env, ...settings },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  process.once('exit', () => server.kill());
+  const stopped = once(server, 'close');
+
+  server.stdout.pipe(createWriteStream(logFile));
+  await new Promise((resolve, reject) => {
+    stopped.then(() => reject(new Error('The server did not start.')), reject);
+    createInterface(server.stdout).on('line', line => {
+      if (line.includes('"msg":"listening"')) {
+        resolve();
+      } else if (WARNING_OR_WORSE.test(line)) {
+        console.error(line);
+      }
+    });
+  });
+
+  return { url: settings.PUBLIC_URL, stopped };
+}
