@@ -1,3 +1,4 @@
+import PatientVisits from '../../components/appointments/PatientVisits.jsx';
 import PatientNotes from '../../components/notes/PatientNotes.jsx';
 
 // The profile's tabs, in this order: visits, notes, recommendations, invoices,
@@ -5,5 +6,6 @@ import PatientNotes from '../../components/notes/PatientNotes.jsx';
 // `patientId` and drawn inside the profile's scrolling body, so it pages with a
 // button and holds no scrolling list of its own.
 export const profileTabs = [
+  { value: 'visits', label: 'Visits', component: PatientVisits },
   { value: 'notes', label: 'Notes', component: PatientNotes },
 ];
