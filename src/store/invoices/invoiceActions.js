@@ -1,4 +1,5 @@
 import { localDay, toInstant } from '@footround/domain/days';
+import { balanceOf } from '@footround/domain/invoices/balance';
 import { correctionOf, priced } from '@footround/domain/invoices/drafting';
 import { RuleError } from '@footround/domain/RuleError';
 import { mustGet, replacementOf } from './lookups.js';
@@ -58,6 +59,18 @@ export async function takePayment(tx, { invoice, ...payment }) {
   return tx.get('invoice', id);
 }
 
+/** As takePayment, but only if the amount that was shown settles the invoice. */
+export async function payInFull(tx, payment) {
+  const invoice = await takePayment(tx, payment);
+  if (balanceOf(invoice) !== 0) {
+    throw new RuleError(
+      'balance_changed',
+      'The amount to pay has just changed, so nothing was recorded.',
+    );
+  }
+  return invoice;
+}
+
 /** The invoice that replaces a void one, made as a draft if there is none. */
 export async function makeCorrectedCopy(tx, invoiceId) {
   const invoice = await mustGet(tx, 'invoice', invoiceId);
@@ -74,7 +87,7 @@ export async function makeCorrectedCopy(tx, invoiceId) {
 
 /**
  * `money` says what became of what it holds: 'refund', 'mistake' (never
- * received) or 'moved', which leaves it for the corrected copy that is returned.
+ * received) or 'moved' to the copy that is returned, once that is issued.
  */
 export async function voidInvoice(tx, { invoiceId, reason, money }) {
   const { status } = await mustGet(tx, 'invoice', invoiceId);
@@ -88,7 +101,11 @@ export async function voidInvoice(tx, { invoiceId, reason, money }) {
     voidedAt: toInstant(tx.now()),
   });
   if (money === 'moved') {
-    return makeCorrectedCopy(tx, invoiceId);
+    const copy = await makeCorrectedCopy(tx, invoiceId);
+    if (copy.status !== 'draft') {
+      await moveMoney(tx, { fromId: invoiceId, toId: copy.id });
+    }
+    return copy;
   }
   if (money) {
     await releaseMoney(tx, { invoiceId, kind: money, reason });

@@ -1,0 +1,39 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Row } from '../../../components/common/index.js';
+
+const DOUBLE_TAP_MS = 400;
+
+/**
+ * A step's `main` button, under its `others`. Every step's main button is in
+ * the same place, so each waits out the second half of a double tap.
+ */
+export default function StepFooter({ main, others = [] }) {
+  const [ready, setReady] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setReady(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <>
+      {others.length > 0 && (
+        <Row gap="sm" align="stretch">
+          {others.map(button => (
+            <Button
+              key={button.label}
+              variant="secondary"
+              compact
+              style={styles.other}
+              {...button}
+              disabled={!ready || main.busy}
+            />
+          ))}
+        </Row>
+      )}
+      <Button {...main} disabled={!ready || main.disabled} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ other: { flexGrow: 1, flexShrink: 1 } });

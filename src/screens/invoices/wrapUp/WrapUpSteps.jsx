@@ -1,0 +1,51 @@
+import { fullName } from '@footround/domain/records/patient';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { Screen } from '../../../components/common/index.js';
+import BookingCard from './BookingCard.jsx';
+import PaymentCard from './PaymentCard.jsx';
+import StepFooter from './StepFooter.jsx';
+import { useBookingStep } from './useBookingStep.js';
+import { usePaymentStep } from './usePaymentStep.js';
+
+export default function WrapUpSteps({ invoice, patient, dueMinor, nextVisit }) {
+  const navigation = useNavigation();
+  const { appointmentId } = invoice;
+  const steps = {
+    payment: usePaymentStep({ invoice, dueMinor }),
+    booking: useBookingStep({ appointmentId, patient, nextVisit }),
+    leaving: {
+      open: true,
+      buttons: {
+        main: {
+          label: 'Back to Today',
+          onPress: () => navigation.popTo('Tabs', { screen: 'Today' }),
+        },
+      },
+    },
+  };
+  const current = Object.keys(steps).find(name => steps[name].open);
+
+  const body = useRef(null);
+  const bookingCard = useRef(null);
+  useEffect(() => {
+    if (current === 'booking') {
+      body.current.reveal(bookingCard.current);
+    }
+  }, [current]);
+
+  return (
+    <Screen
+      title="Wrap up"
+      subtitle={fullName(patient)}
+      bodyRef={body}
+      footer={<StepFooter key={current} {...steps[current].buttons} />}
+    >
+      <PaymentCard invoice={invoice} dueMinor={dueMinor} step={steps.payment} />
+      <View ref={bookingCard} collapsable={false}>
+        <BookingCard nextVisit={nextVisit} step={steps.booking} />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import { defineQuery } from '../defineQuery.js';
+import { lastAndNextVisit } from '../diary/visits.js';
+import { workingInvoice } from './details.js';
+
+/** A visit's working invoice, and its patient's `nextVisit` if one is booked. */
+export const wrapUp = defineQuery(
+  workingInvoice.types,
+  async (db, appointmentId) => {
+    const billing = await workingInvoice(db, { appointmentId });
+    const { next } = await lastAndNextVisit(db, billing.patient.id);
+    return { ...billing, nextVisit: next };
+  },
+);
+
+export const setRecallWeeks = (tx, { id, recallWeeks }) =>
+  tx.save('patient', { id, recallWeeks });
