@@ -1,4 +1,5 @@
 import PatientVisits from '../../components/appointments/PatientVisits.jsx';
+import PatientInvoices from '../../components/invoices/PatientInvoices.jsx';
 import PatientNotes from '../../components/notes/PatientNotes.jsx';
 
 // The profile's tabs, in this order: visits, notes, recommendations, invoices,
@@ -8,4 +9,5 @@ import PatientNotes from '../../components/notes/PatientNotes.jsx';
 export const profileTabs = [
   { value: 'visits', label: 'Visits', component: PatientVisits },
   { value: 'notes', label: 'Notes', component: PatientNotes },
+  { value: 'invoices', label: 'Invoices', component: PatientInvoices },
 ];
