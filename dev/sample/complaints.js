@@ -1,3 +1,5 @@
+const bothFeet = foot => ({ left: foot, right: foot });
+
 // What patients are seen for, and how each one's note tends to read. No
 // clinician has reviewed this wording.
 export const COMPLAINTS = {
@@ -9,10 +11,7 @@ export const COMPLAINTS = {
       'Comfortable since last visit. No change in medication.',
     ],
     objective: 'Both first nails long and thickened. Skin intact.',
-    findings: {
-      left: { nails: ['Thickened'] },
-      right: { nails: ['Thickened'] },
-    },
+    findings: bothFeet({ nails: ['Long', '1st nail: Thickened'] }),
     assessment: 'Onychauxis of both first nails. Unable to self-care.',
     plan: 'All nails cut and filed, thick nails reduced with a burr. Emollient applied.',
     treatments: ['RFC'],
@@ -25,7 +24,7 @@ export const COMPLAINTS = {
       'Keeping well. Poor sight, so does not cut own nails.',
     ],
     objective: 'Nails long and otherwise healthy. Skin intact.',
-    findings: { left: { nails: ['Long'] }, right: { nails: ['Long'] } },
+    findings: bothFeet({ nails: ['Long'] }),
     assessment: 'Healthy feet. Needs help with nail care.',
     plan: 'All nails cut and filed, sulci cleared.',
     treatments: ['NC'],
@@ -39,8 +38,11 @@ export const COMPLAINTS = {
     ],
     objective: 'Diffuse callus under both forefeet. No breakdown beneath.',
     findings: {
-      left: { callus: ['Forefoot'] },
-      right: { callus: ['Forefoot'] },
+      left: { nails: ['Long'], callus: ['2nd met head: Moderate'] },
+      right: {
+        nails: ['Long'],
+        callus: ['1st met head: Heavy', '2nd met head: Moderate'],
+      },
     },
     assessment: 'Pressure callus, with thinning of the fat pad.',
     plan: 'Callus reduced, nails cut and filed. Advised cushioned insoles.',
@@ -54,7 +56,10 @@ export const COMPLAINTS = {
       'Corn easier in wider shoes, but sore again this week.',
     ],
     objective: 'Hard corn on the right fifth toe. No redness or discharge.',
-    findings: { left: {}, right: { corns: ['Hard'] } },
+    findings: {
+      left: { nails: ['Long'], corns: ['None'] },
+      right: { nails: ['Long'], corns: ['5th toe dorsum: Hard'] },
+    },
     assessment: 'Heloma durum from shoe pressure.',
     plan: 'Corn enucleated and a silicone sleeve fitted. Nails cut and filed.',
     treatments: ['RFC', 'CORN'],
@@ -67,7 +72,10 @@ export const COMPLAINTS = {
       'Thinks the nail looks clearer at the base.',
     ],
     objective: 'Left first nail yellow and crumbling at the free edge.',
-    findings: { left: { nails: ['Fungal'] }, right: {} },
+    findings: {
+      left: { nails: ['1st nail: Fungal'] },
+      right: { nails: ['Healthy'] },
+    },
     assessment: 'Likely onychomycosis, growing out slowly.',
     plan: 'Nail thinned and cut back. To carry on with the lacquer.',
     treatments: ['RFC', 'FUN'],
@@ -80,7 +88,7 @@ export const COMPLAINTS = {
       'Using the cream when it is remembered. Heels less sore.',
     ],
     objective: 'Dry skin on both heels, with shallow closed fissures.',
-    findings: { left: { skin: ['Dry'] }, right: { skin: ['Dry'] } },
+    findings: bothFeet({ skin: ['Heel: Dry', 'Heel: Fissure'] }),
     assessment: 'Anhidrosis with heel fissures. No infection.',
     plan: 'Heels reduced and smoothed. Urea cream each night.',
     treatments: ['RFC'],

@@ -1,4 +1,6 @@
 import { DAY_MS, MINUTE_MS, toInstant } from '@footround/domain/days';
+import { PULSES, SENSATION } from '@footround/domain/notes/checklist';
+import { eachFoot, withAllFelt } from '@footround/domain/notes/findings';
 import { billingOf } from './billing.js';
 import { VISIT_MIN } from './calendar.js';
 import { messageTo } from './messages.js';
@@ -16,7 +18,15 @@ const STATUSES = {
 const CANCEL_REASONS = ['Patient unwell', 'In hospital', 'Away with family'];
 const EVALUATIONS = ['Comfortable on standing.', 'Pain eased at once.', ''];
 
-const PULSES = { pulses: ['Dorsalis pedis felt', 'Posterior tibial felt'] };
+const FULL_CHECKS = ['NEW', 'DFC'];
+
+// Dry skin comes and goes, so that a foot's history has change to show.
+function findingsAt({ complaint, treatments, offset }) {
+  const skin = [offset % 4 === 0 ? 'Dry' : 'Healthy'];
+  const seen = eachFoot(side => ({ skin, ...complaint.findings[side] }));
+  const full = treatments.some(({ code }) => FULL_CHECKS.includes(code));
+  return (full ? [PULSES, SENSATION] : [PULSES]).reduce(withAllFelt, seen);
+}
 
 function treatmentCodes({ patient, complaint, first }, chance) {
   if (first) {
@@ -26,16 +36,16 @@ function treatmentCodes({ patient, complaint, first }, chance) {
   return [...complaint.treatments, ...(checked ? ['DFC'] : [])];
 }
 
-const draftNote = ({ id, patient, complaint, treatments }, { chance }) => ({
+const draftNote = (
+  { id, patient, complaint, treatments, offset },
+  { chance },
+) => ({
   id,
   appointmentId: id,
   patientId: patient.id,
   subjective: chance.pick(complaint.subjective),
   objective: complaint.objective,
-  footFindings: {
-    left: { ...complaint.findings.left, ...PULSES },
-    right: { ...complaint.findings.right, ...PULSES },
-  },
+  footFindings: findingsAt({ complaint, treatments, offset }),
   treatmentsDone: treatments.map(treatment => treatment.id),
   status: 'draft',
 });
@@ -45,6 +55,7 @@ const lockedNote = (visit, story) => ({
   assessment: visit.complaint.assessment,
   plan: `${visit.complaint.plan} Review in ${visit.patient.recallWeeks} weeks.`,
   evaluation: story.chance.pick(EVALUATIONS),
+  treatmentNames: visit.treatments.map(treatment => treatment.name),
   status: 'locked',
   lockedAt: toInstant(visit.end),
   signedBy: PRACTICE.displayName,
