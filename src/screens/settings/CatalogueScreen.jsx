@@ -23,6 +23,7 @@ export default function CatalogueScreen() {
   const toRow = treatment => (
     <ListRow
       key={treatment.id}
+      aria-label={`${treatment.name}, ${money.format(treatment.priceMinor)}`}
       title={treatment.name}
       subtitle={dotted(
         treatment.code,
