@@ -29,6 +29,8 @@ export const invoicePrefix = text(12).regex(
 
 export const paymentTermsDays = wholeNumber(0, 60);
 
+export const TRAVEL_MINUTES = { min: 0, max: 120 };
+
 export const practitioner = z.object({
   displayName: field.personName,
   practiceName: field.personName,
@@ -50,7 +52,10 @@ export const practitioner = z.object({
   bankAccountNumber: optional(text(LIMITS.name)),
   bankIban: optional(text(LIMITS.name)),
   workingHours: withDefault(field.list(workingDay, 7), USUAL_HOURS),
-  travelMin: withDefault(wholeNumber(0, 120), 15),
+  travelMin: withDefault(
+    wholeNumber(TRAVEL_MINUTES.min, TRAVEL_MINUTES.max),
+    15,
+  ),
   // Null turns visit reminders off.
   reminderLeadMin: wholeNumber(0, 1440).nullable().default(30),
 });

@@ -17,6 +17,12 @@ const practice = [
 
 const visits = [
   {
+    route: 'WorkingHours',
+    icon: 'clock-outline',
+    title: 'Working hours',
+    subtitle: 'Your usual week, and time to travel',
+  },
+  {
     route: 'NoteWording',
     icon: 'text-box-edit-outline',
     title: 'Phrases and templates',

@@ -1,6 +1,6 @@
 import { localDay, toInstant } from '@footround/domain/days';
 import { holdsSlot } from '@footround/domain/diary/clashes';
-import { daySpan, visitSpan } from '@footround/domain/diary/times';
+import { daySpan, timeOffSpan, visitSpan } from '@footround/domain/diary/times';
 import { defineQuery } from '../defineQuery.js';
 import {
   describeVisits,
@@ -42,6 +42,15 @@ export const visitById = defineQuery(SHOWN, async (db, id) => {
   const [visit] = await describeVisits(db, [stored], neighbours);
   return visit && { ...visit, following: await visitsFollowing(db, stored) };
 });
+
+/** How many booked visits fall in some time off, `{ start, end }`. */
+export const bookedDuring = defineQuery(
+  ['appointment'],
+  async (db, timeOff) => {
+    const visits = await visitsDuring(db, timeOffSpan(timeOff));
+    return visits.filter(holdsSlot).length;
+  },
+);
 
 const startOfToday = db => toInstant(daySpan(localDay(db.now())).from);
 

@@ -1,0 +1,88 @@
+import { addDays } from '@footround/domain/days';
+import { useState } from 'react';
+import { useBooking } from '../../components/appointments/useBooking.js';
+import {
+  FloatingButton,
+  Loaded,
+  Screen,
+} from '../../components/common/index.js';
+import { useToday } from '../../hooks/useNow.js';
+import { formatDay, formatMonth } from '../../utils/dates.js';
+import DayStrip from './components/DayStrip.jsx';
+import DiaryActions from './components/DiaryActions.jsx';
+import DiaryControls from './components/DiaryControls.jsx';
+import Swipeable from './components/Swipeable.jsx';
+import TimeGrid from './components/TimeGrid.jsx';
+import { useDiaryWeek } from './components/useDiaryWeek.js';
+import { VIEWS } from './components/views.js';
+
+export default function DiaryScreen({ route, navigation }) {
+  const today = useToday();
+  const day = route.params?.day ?? today;
+  const [viewName, setViewName] = useState('day');
+  const view = VIEWS[viewName];
+  const { query, week } = useDiaryWeek(day, view);
+  const openBooking = useBooking();
+
+  // Today is left unnamed, so that the diary turns over with it at midnight.
+  const show = chosen =>
+    navigation.setParams({ day: chosen === today ? undefined : chosen });
+
+  // An empty day off gives its width to the rest of the week.
+  const isInWeek = each =>
+    each.day === day || each.work || each.visits.length || each.timeOff.length;
+  const columns = week.filter(
+    view.isWeek ? isInWeek : each => each.day === day,
+  );
+
+  function openDay(chosen) {
+    setViewName('day');
+    show(chosen);
+  }
+
+  return (
+    <Screen
+      title="Diary"
+      subtitle={
+        view.isWeek ? formatMonth(day) : `${formatDay(day)} ${day.slice(0, 4)}`
+      }
+      scroll={false}
+      actions={<DiaryActions day={day} onShow={show} />}
+      pinned={
+        <>
+          <DiaryControls
+            day={day}
+            viewName={viewName}
+            onView={setViewName}
+            onShow={show}
+          />
+          <DayStrip
+            days={view.isWeek ? columns : week}
+            chosen={view.isWeek ? null : day}
+            overColumns={view.isWeek}
+            onOpen={openDay}
+          />
+        </>
+      }
+      floating={
+        <FloatingButton
+          label="New appointment"
+          onPress={() => openBooking({ day })}
+        />
+      }
+    >
+      {query.error ? (
+        <Loaded query={query} />
+      ) : (
+        <Swipeable onSwipe={way => show(addDays(day, way * view.days))}>
+          <TimeGrid
+            key={viewName}
+            view={view}
+            columns={columns}
+            loaded={Boolean(query.data)}
+          />
+        </Swipeable>
+      )}
+    </Screen>
+  );
+}
