@@ -96,8 +96,10 @@ function bestSlotOn(day, visit, diary, earliest) {
   }
   const starts = runs.flatMap(({ first, last }) => [first, last]);
   const wholeDay = daySpan(day);
-  const thatDay = otherVisits(visit, diary).filter(other =>
-    overlap(visitSpan(other), wholeDay),
+  const thatDay = otherVisits(visit, diary).filter(
+    other =>
+      other.patientId !== visit.patientId &&
+      overlap(visitSpan(other), wholeDay),
   );
   const closestTo = test => startClosestTo(thatDay.filter(test), starts, visit);
 
@@ -113,8 +115,8 @@ function bestSlotOn(day, visit, diary, earliest) {
 
 /**
  * Slots to offer, one a day, as `{ start, near }`: first those back to back at
- * the same `address`, then those beside a visit in the same `district`, then
- * the soonest of the rest.
+ * the same `address`, then those beside another patient in the same `district`,
+ * then the soonest of the rest.
  */
 export function suggestSlots(visit, diary, { days, earliest }) {
   const slots = days.flatMap(day => bestSlotOn(day, visit, diary, earliest));

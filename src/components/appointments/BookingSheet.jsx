@@ -1,8 +1,7 @@
 import { localDay } from '@footround/domain/days';
 import { fullName } from '@footround/domain/records/patient';
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { TARGET } from '../../styles/theme.js';
+import { View } from 'react-native';
 import { countOf } from '../../utils/words.js';
 import {
   Button,
@@ -63,7 +62,7 @@ export default function BookingSheet({ visit, close, ...given }) {
     <Sheet
       title={visit ? 'Edit appointment' : 'New appointment'}
       subtitle={visit && fullName(visit.patient)}
-      dirty={Object.keys(formState.dirtyFields).length > 0}
+      dirty={formState.isDirty}
       bodyRef={body}
       footer={
         <Button
@@ -109,7 +108,6 @@ export default function BookingSheet({ visit, close, ...given }) {
         label="Visit address"
         kind="name"
         multiline
-        inputStyle={styles.address}
       />
       <FormField
         control={control}
@@ -140,5 +138,3 @@ export default function BookingSheet({ visit, close, ...given }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ address: { minHeight: TARGET } });

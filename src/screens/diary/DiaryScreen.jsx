@@ -1,4 +1,4 @@
-import { addDays } from '@footround/domain/days';
+import { addDays, localDay } from '@footround/domain/days';
 import { useState } from 'react';
 import { useBooking } from '../../components/appointments/useBooking.js';
 import {
@@ -40,6 +40,13 @@ export default function DiaryScreen({ route, navigation }) {
     show(chosen);
   }
 
+  async function book() {
+    const { value: visit } = await openBooking({ day });
+    if (visit) {
+      show(localDay(visit.start));
+    }
+  }
+
   return (
     <Screen
       title="Diary"
@@ -64,12 +71,7 @@ export default function DiaryScreen({ route, navigation }) {
           />
         </>
       }
-      floating={
-        <FloatingButton
-          label="New appointment"
-          onPress={() => openBooking({ day })}
-        />
-      }
+      floating={<FloatingButton label="New appointment" onPress={book} />}
     >
       {query.error ? (
         <Loaded query={query} />

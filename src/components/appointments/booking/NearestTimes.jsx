@@ -8,13 +8,17 @@ import { formatStart } from '../visitWords.js';
 /** The free starts nearest to a planned `visit` that clashes, a tap each. */
 export default function NearestTimes({ visit, onPick }) {
   const today = useToday();
+  const { nearest } = visit.check;
+  const sameDay = start => localDay(start) === localDay(visit.start);
+  const starts = [
+    ...nearest.filter(sameDay),
+    ...nearest.filter(start => !sameDay(start)),
+  ];
   const labelOf = start =>
-    localDay(start) === localDay(visit.start)
-      ? formatTime(start)
-      : formatStart(start, today);
+    sameDay(start) ? formatTime(start) : formatStart(start, today);
   return (
     <Row gap="sm" wrap style={styles.chips}>
-      {visit.check.nearest.map(start => (
+      {starts.map(start => (
         <ChoiceChip
           key={start}
           label={labelOf(start)}

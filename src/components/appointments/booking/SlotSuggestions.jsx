@@ -10,7 +10,7 @@ const TILE_HEIGHT = 76;
 
 function hintFor({ near, district }) {
   const hints = { address: 'Same address', district: `Also in ${district}` };
-  return hints[near] ?? 'First free';
+  return hints[near] ?? 'Free';
 }
 
 function SlotTile({ slot, selected, today, onPress }) {

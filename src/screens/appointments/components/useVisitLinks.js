@@ -1,3 +1,6 @@
+import { localDay } from '@footround/domain/days';
+import { addWeeks } from '@footround/domain/diary/times';
+import { recallWeeksOf } from '@footround/domain/patients/likely';
 import { useNavigation } from '@react-navigation/native';
 import { useBooking } from '../../../components/appointments/useBooking.js';
 
@@ -12,6 +15,8 @@ export function useVisitLinks(visit) {
     durationMin,
     reason,
   } = visit;
+  const completed = visit.status === 'completed';
+  const dueBack = localDay(addWeeks(visit.start, recallWeeksOf(visit.patient)));
   return {
     invoice: {
       label: invoiceId ? 'View invoice' : 'Create invoice',
@@ -32,9 +37,15 @@ export function useVisitLinks(visit) {
       onPress: () => openBooking({ visit }),
     },
     rebook: {
-      label: visit.status === 'completed' ? 'Book another visit' : 'Rebook',
+      label: completed ? 'Book another visit' : 'Rebook',
       icon: 'calendar-plus',
-      onPress: () => openBooking({ patientId, durationMin, reason }),
+      onPress: () =>
+        openBooking({
+          patientId,
+          durationMin,
+          reason,
+          day: completed ? dueBack : undefined,
+        }),
     },
   };
 }
