@@ -6,7 +6,7 @@ import { useMoney } from '../../hooks/useMoney.js';
 import { space } from '../../styles/theme.js';
 import { formatDate } from '../../utils/dates.js';
 import { countOf, dotted } from '../../utils/words.js';
-import { Card, Chip, Column, IconBox, Row } from '../common/index.js';
+import { Card, Chip, Column, IconBox, Row, Text } from '../common/index.js';
 import {
   describeDue,
   headlineMinor,
@@ -38,14 +38,15 @@ function InvoiceRow({ invoice, today, byNumber }) {
   const detail = dotted(
     !byNumber && invoice.number,
     describeWhen(invoice, today),
-    isUnpaid(invoice) &&
-      invoice.paidMinor > 0 &&
-      `${money.brief(invoice.paidMinor)} of ${money.brief(invoice.totalMinor)} paid`,
   );
+  const partPaid =
+    isUnpaid(invoice) &&
+    invoice.paidMinor > 0 &&
+    `${money.brief(invoice.paidMinor)} of ${money.brief(invoice.totalMinor)} paid`;
 
   return (
     <Card
-      aria-label={[title, amount, label, detail].join(', ')}
+      aria-label={[title, amount, label, dotted(detail, partPaid)].join(', ')}
       onPress={() => navigation.navigate(...routeTo(invoice))}
       style={styles.card}
     >
@@ -56,6 +57,11 @@ function InvoiceRow({ invoice, today, byNumber }) {
           <MoneyLine label={detail} variant="small" color="secondary">
             <Chip label={label} tone={tone} />
           </MoneyLine>
+          {partPaid && (
+            <Text variant="caption" color="good">
+              {partPaid}
+            </Text>
+          )}
         </Column>
       </Row>
     </Card>

@@ -1,6 +1,5 @@
 import { daysBetween } from '@footround/domain/days';
 import { balanceOf, isOverdue } from '@footround/domain/invoices/balance';
-import { formatDate } from '../../utils/dates.js';
 import { countOf } from '../../utils/words.js';
 
 const STATUSES = {
@@ -22,11 +21,11 @@ export const statusOf = (invoice, today) =>
 export const headlineMinor = invoice =>
   Math.abs(balanceOf(invoice)) || invoice.totalMinor;
 
-/** "Due today", "Due 30 Jun 2027" or "3 days overdue". */
+/** "Due today", "Due in 14 days" or "3 days overdue". */
 export function describeDue({ dueAt }, today) {
   const late = daysBetween(dueAt, today);
   if (late > 0) {
     return `${countOf(late, 'day')} overdue`;
   }
-  return late === 0 ? 'Due today' : `Due ${formatDate(dueAt)}`;
+  return late === 0 ? 'Due today' : `Due in ${countOf(-late, 'day')}`;
 }

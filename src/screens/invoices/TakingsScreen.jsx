@@ -25,6 +25,7 @@ export default function TakingsScreen({ navigation, route }) {
   const [span, setSpan] = useState(route.params?.span ?? 'month');
   const [day, setDay] = useState(route.params?.day ?? today);
   const period = periodOf(span, day);
+  const name = periodName(span, period, today);
   const query = useQuery(takings, { span, period });
   const unit = SPANS.find(each => each.value === span).label.toLowerCase();
 
@@ -52,7 +53,7 @@ export default function TakingsScreen({ navigation, route }) {
             maxFontSizeMultiplier={1.4}
             style={layout.fill}
           >
-            {periodName(span, period, today)}
+            {name}
           </Text>
           <IconButton
             icon="chevron-right"
@@ -67,6 +68,7 @@ export default function TakingsScreen({ navigation, route }) {
       <Loaded query={query}>
         {report => (
           <TakingsReport
+            name={name}
             report={report}
             onOpen={part => navigation.push('Takings', part)}
           />

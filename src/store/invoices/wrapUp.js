@@ -1,4 +1,5 @@
 import { defineQuery } from '../defineQuery.js';
+import { bookVisit } from '../diary/actions.js';
 import { lastAndNextVisit } from '../diary/visits.js';
 import { workingInvoice } from './details.js';
 
@@ -11,6 +12,12 @@ export const wrapUp = defineQuery(
     return { ...billing, nextVisit: next };
   },
 );
+
+/** Books the visit on offer, unless the patient has a next one by now. */
+export async function bookNextVisit(tx, offer) {
+  const { next } = await lastAndNextVisit(tx, offer.patientId);
+  return next ?? bookVisit(tx, offer);
+}
 
 export const setRecallWeeks = (tx, { id, recallWeeks }) =>
   tx.save('patient', { id, recallWeeks });

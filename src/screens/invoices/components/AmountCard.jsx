@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { FeatureCard, Row, Text } from '../../../components/common/index.js';
 import { useMoney } from '../../../hooks/useMoney.js';
+import { space } from '../../../styles/theme.js';
 
-/** A screen's leading figure, with a line of `detail` and an `aside` element. */
-export default function AmountCard({ label, amountMinor, detail, aside }) {
+/** A screen's leading figure, with some short `facts` and an `aside` element. */
+export default function AmountCard({ label, amountMinor, facts = [], aside }) {
   const amount = useMoney().format(amountMinor);
   return (
     <FeatureCard gradient="money">
@@ -23,13 +24,18 @@ export default function AmountCard({ label, amountMinor, detail, aside }) {
         </View>
         {aside}
       </Row>
-      {detail ? (
-        <Text variant="label" color="onPrimarySoft">
-          {detail}
-        </Text>
-      ) : null}
+      <View style={styles.facts}>
+        {facts.filter(Boolean).map(fact => (
+          <Text key={fact} variant="label" color="onPrimarySoft">
+            {fact}
+          </Text>
+        ))}
+      </View>
     </FeatureCard>
   );
 }
 
-const styles = StyleSheet.create({ figure: { maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  figure: { maxWidth: '100%' },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
+});

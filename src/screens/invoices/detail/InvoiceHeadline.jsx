@@ -7,18 +7,17 @@ import {
 } from '../../../components/invoices/invoiceStatus.js';
 import { useMoney } from '../../../hooks/useMoney.js';
 import { useToday } from '../../../hooks/useNow.js';
-import { dotted } from '../../../utils/words.js';
 import AmountCard from '../components/AmountCard.jsx';
 
 function wording(invoice, today, money) {
   const { status, paidMinor, totalMinor } = invoice;
   const progress = `${money.format(paidMinor)} paid of ${money.format(totalMinor)}`;
   if (balanceOf(invoice) < 0) {
-    return { label: 'Owed back', detail: status === 'paid' && progress };
+    return { label: 'Owed back', facts: [status === 'paid' && progress] };
   }
   if (status === 'issued') {
-    const detail = dotted(describeDue(invoice, today), paidMinor && progress);
-    return { label: 'Outstanding', detail };
+    const facts = [describeDue(invoice, today), paidMinor && progress];
+    return { label: 'Outstanding', facts };
   }
   return status === 'paid'
     ? { label: 'Paid in full' }

@@ -77,6 +77,7 @@ export default function InvoiceHistory({ details, onReverse }) {
         title="Invoice issued"
         subtitle={dotted(
           formatDate(invoice.issuedAt),
+          `Due ${formatDate(invoice.dueAt)}`,
           corrects && `Corrects ${corrects.number}`,
           renumbering && `First numbered ${renumbering.oldNumber}`,
         )}

@@ -100,6 +100,7 @@ export default function VoidSheet({
         name="reason"
         as={ReasonField}
         common={REASONS}
+        scroll
       />
       {byHandMinor > 0 && (
         <FormField

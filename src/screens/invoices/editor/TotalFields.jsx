@@ -1,5 +1,6 @@
 import { formatRate } from '@footround/domain/invoices/statement';
 import { totalsProblem } from '@footround/domain/invoices/totals';
+import { useEffect } from 'react';
 import {
   Card,
   ChoiceChips,
@@ -23,6 +24,13 @@ export default function TotalFields({ form, draft }) {
   const discountAs = watch('discountAs');
   const problem = totalsProblem(draft);
   const tooMuchOff = problem?.field === 'discountMinor';
+
+  // A new line can mend the discount without its field being touched.
+  useEffect(() => {
+    if (!tooMuchOff) {
+      clearErrors('discount');
+    }
+  }, [tooMuchOff, clearErrors]);
 
   function changeUnit(unit) {
     if (unit !== discountAs) {

@@ -9,7 +9,7 @@ import { lookOf } from '../../../components/invoices/invoiceStatus.js';
 import { useMoney } from '../../../hooks/useMoney.js';
 import { useQuery } from '../../../hooks/useQuery.js';
 import { invoiceSummary } from '../../../store/invoices/balances.js';
-import { countOf, dotted } from '../../../utils/words.js';
+import { countOf } from '../../../utils/words.js';
 import AmountCard from '../components/AmountCard.jsx';
 
 const USUAL_FILTERS = ['draft', 'issued', 'overdue', 'paid'];
@@ -32,11 +32,11 @@ export default function InvoiceOverview({ today, filter, onFilter }) {
           <AmountCard
             label="Outstanding"
             amountMinor={outstandingMinor}
-            detail={dotted(
+            facts={[
               countOf(counts.issued, 'unpaid invoice'),
               overdueMinor && `${money.brief(overdueMinor)} overdue`,
               owedBackMinor && `${money.brief(owedBackMinor)} owed back`,
-            )}
+            ]}
             aside={
               <Button
                 label="Takings"

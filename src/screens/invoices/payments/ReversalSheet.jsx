@@ -135,6 +135,7 @@ export default function ReversalSheet({ invoice, payment, close }) {
         name="reason"
         as={ReasonField}
         common={reasons}
+        scroll
       />
       {!byCard && kind === 'refund' && (
         <FormField

@@ -72,20 +72,19 @@ function Months({ report, onOpen }) {
 const BREAKDOWNS = { day: Payments, month: Days, taxYear: Months };
 
 /** One period's takings. `onOpen({ span, day })` goes into a part of it. */
-export default function TakingsReport({ report, onOpen }) {
+export default function TakingsReport({ name, report, onOpen }) {
   const { span, period, totalMinor, tenders, months, days, payments } = report;
   const Breakdown = BREAKDOWNS[span];
   const isMonth = span === 'month';
   return (
     <>
       <AmountCard
-        label="Taken"
+        label={`Taken · ${name}`}
         amountMinor={totalMinor}
-        detail={
-          span === 'taxYear'
-            ? taxYearDates(period)
-            : 'Money received, less refunds'
-        }
+        facts={[
+          span === 'taxYear' && taxYearDates(period),
+          'Money received, less refunds',
+        ]}
       />
       {months?.some(month => month.amountMinor) && (
         <SectionCard

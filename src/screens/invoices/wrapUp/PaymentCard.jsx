@@ -32,7 +32,9 @@ export default function PaymentCard({ invoice, dueMinor, step }) {
       title={isDraft ? 'Invoice' : invoice.number}
       icon="receipt-text-outline"
       status={
-        isDraft ? !step.open && { label: 'Skipped' } : statusOf(invoice, today)
+        isDraft
+          ? step.skipped && { label: 'Skipped' }
+          : statusOf(invoice, today)
       }
       links={[
         isDraft &&

@@ -4,9 +4,11 @@ import { useBooking } from '../../../components/appointments/useBooking.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useQuery } from '../../../hooks/useQuery.js';
 import { useRuntime } from '../../../hooks/useRuntime.js';
-import { bookVisit } from '../../../store/diary/actions.js';
 import { nextVisitOffer } from '../../../store/diary/slots.js';
-import { setRecallWeeks } from '../../../store/invoices/wrapUp.js';
+import {
+  bookNextVisit,
+  setRecallWeeks,
+} from '../../../store/invoices/wrapUp.js';
 import { formatDay, formatTime } from '../../../utils/dates.js';
 
 /** The wrap-up's second step: whether it is `open`, its `buttons`, and its card's controls. */
@@ -23,7 +25,7 @@ export function useBookingStep({ appointmentId, patient, nextVisit }) {
     { skip: !weeks || Boolean(nextVisit) },
   );
   const offer = offerQuery.data;
-  const booking = useAction(bookVisit);
+  const booking = useAction(bookNextVisit);
   const recall = useAction(setRecallWeeks);
   const openBooking = useBooking();
 

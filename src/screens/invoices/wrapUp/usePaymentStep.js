@@ -19,7 +19,7 @@ export function usePaymentStep({ invoice, dueMinor }) {
   const sheets = useSheets();
   const { haptics } = useRuntime().device;
   const [tender, setTender] = useState('cash');
-  const [passed, setPassed] = useState(false);
+  const [progress, setProgress] = useState('open');
   const paying = useAction(payInFull);
   const issuing = useAction(issueInvoice);
   const isDraft = invoice.status === 'draft';
@@ -27,11 +27,11 @@ export function usePaymentStep({ invoice, dueMinor }) {
   function passIfDone({ ok }) {
     if (ok) {
       haptics.success();
-      setPassed(true);
+      setProgress('done');
     }
   }
   const issue = () => issuing.run(invoice).then(passIfDone);
-  const skip = { label: 'Skip invoice', onPress: () => setPassed(true) };
+  const skip = { label: 'Skip invoice', onPress: () => setProgress('skipped') };
   const edit = () =>
     navigation.navigate('InvoiceEditor', {
       appointmentId: invoice.appointmentId,
@@ -39,7 +39,7 @@ export function usePaymentStep({ invoice, dueMinor }) {
     });
   const payOtherAmount = useTask(async () => {
     if (await sheets.open(PaymentSheet, { invoice, dueMinor, tender })) {
-      setPassed(true);
+      setProgress('done');
     }
   });
 
@@ -74,12 +74,13 @@ export function usePaymentStep({ invoice, dueMinor }) {
   }
 
   return {
-    open: !passed && (isDraft || dueMinor > 0),
+    skipped: progress === 'skipped',
+    open: progress === 'open' && (isDraft || dueMinor > 0),
     buttons: buttons(),
     tender,
     setTender,
     edit,
     payOtherAmount: payOtherAmount.run,
-    reopen: () => setPassed(false),
+    reopen: () => setProgress('open'),
   };
 }
