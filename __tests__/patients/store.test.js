@@ -131,7 +131,7 @@ describe('search', () => {
   });
 });
 
-test('suggests the new, the missed and the due, but nobody already booked', async () => {
+test('suggests the new, then whoever missed a visit or falls due nearest', async () => {
   const done = { status: 'completed' };
   await visit(await add({ firstName: 'Just seen' }), -2, done);
   await visit(await add({ firstName: 'Due' }), -45, done);
@@ -142,10 +142,6 @@ test('suggests the new, the missed and the due, but nobody already booked', asyn
   );
   await visit(await add({ firstName: 'Missed' }), -1, { status: 'no_show' });
   await add({ firstName: 'New' });
-  const booked = await add({ firstName: 'Booked' });
-  await visit(booked, -42, done);
-  await visit(booked, 3);
-  await visit(await add({ firstName: 'Deleted', archived: true }), -42, done);
   const putOff = await add({ firstName: 'Cancelled' });
   await visit(putOff, 2, { status: 'cancelled', cancelReason: 'Unwell' });
 
@@ -157,6 +153,19 @@ test('suggests the new, the missed and the due, but nobody already booked', asyn
     ['Due', 'due'],
     ['Fortnightly', 'due'],
   ]);
+});
+
+test('suggests nobody who is booked already, or deleted', async () => {
+  const done = { status: 'completed' };
+  for (const daysAhead of [3, 30]) {
+    const booked = await add();
+    await visit(booked, -42, done);
+    await visit(booked, daysAhead);
+    await visit(booked, 5, { status: 'cancelled', cancelReason: 'Moved' });
+  }
+  await visit(await add({ archived: true }), -42, done);
+
+  expect(await store.read(likelyPatients, localDay(NOW))).toEqual([]);
 });
 
 test('visits at home follow a patient who moves house', async () => {
@@ -192,7 +201,7 @@ test('a refused deletion cancels nothing', async () => {
   expect((await stored('appointment', next)).status).toBe('booked');
 });
 
-test('no query reads a whole table, and a search sorts nothing', async () => {
+test('no query reads a whole table, and matches come ready sorted', async () => {
   const patient = await add();
   async function planOf(query, argument) {
     const execute = jest.spyOn(driver, 'execute');
@@ -211,10 +220,11 @@ test('no query reads a whole table, and a search sorts nothing', async () => {
   }
 
   const wholeTable = /^SCAN (patients|patientTerms|appointments|later)$/m;
+  const sortedMatches = /(patient|DISTINCT).*\n.*ORDER BY/;
   for (const text of ['', 's', 'sian o', '0770']) {
     const plan = await planOf(searchPatients, { text });
     expect(plan).not.toMatch(wholeTable);
-    expect(plan).not.toMatch(/FOR .*ORDER BY/);
+    expect(plan).not.toMatch(sortedMatches);
   }
   expect(await planOf(likelyPatients, '2027-02-16')).not.toMatch(wholeTable);
   expect(await planOf(likelyDuplicates, patient)).toMatch(/patients_by_birth/);

@@ -38,3 +38,18 @@ export function describeAlert({ alert, label, detail }) {
 /** Until this is so, no alerts means "Not asked", never "None". */
 export const alertsAsked = patient =>
   patient.alerts.length > 0 || Boolean(patient.alertsAskedAt);
+
+/** An edit's alerts, plus any that reached the stored patient after those `seen`. */
+export function withUnseenAlerts(edit, seen, stored) {
+  const isUnseen = alert => !seen.includes(alert);
+  const unseenDetails = Object.entries(stored.alertDetails).filter(([alert]) =>
+    isUnseen(alert),
+  );
+  return {
+    alerts: [...new Set([...edit.alerts, ...stored.alerts.filter(isUnseen)])],
+    alertDetails: {
+      ...Object.fromEntries(unseenDetails),
+      ...edit.alertDetails,
+    },
+  };
+}

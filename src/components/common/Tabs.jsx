@@ -1,13 +1,24 @@
+import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../../styles/theme.js';
+import { colors, radius, space, TARGET } from '../../styles/theme.js';
 import Tappable from './Tappable.jsx';
 import Text from './Text.jsx';
 
 /** Segments for `options` (`{ value, label }`). They scroll if they do not fit. */
 export default function Tabs({ options, value, onChange, style }) {
+  const scroller = useRef(null);
+  const lefts = useRef({}).current;
+  const showChosen = useCallback(() => {
+    scroller.current?.scrollTo({
+      x: Math.max((lefts[value] ?? 0) - TARGET, 0),
+    });
+  }, [lefts, value]);
+  useEffect(showChosen, [showChosen]);
+
   return (
     <View style={[styles.track, style]}>
       <ScrollView
+        ref={scroller}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -23,6 +34,12 @@ export default function Tabs({ options, value, onChange, style }) {
                 aria-label={option.label}
                 aria-selected={selected}
                 onPress={() => onChange(option.value)}
+                onLayout={({ nativeEvent }) => {
+                  lefts[option.value] = nativeEvent.layout.x;
+                  if (selected) {
+                    showChosen();
+                  }
+                }}
                 style={[styles.segment, selected && styles.selected]}
               >
                 <Text

@@ -1,3 +1,4 @@
+import { localDay } from '@footround/domain/days';
 import { useWatch } from 'react-hook-form';
 import { useToday } from '../../hooks/useNow.js';
 import { ChoiceChips, DateField, FormField } from '../common/index.js';
@@ -7,11 +8,12 @@ const GIVERS = [
   { value: true, label: 'Someone acting for them' },
 ];
 
-/** Who gave or withdrew the consent at `name` in a form, and when. */
-export default function ConsentFields({ control, name }) {
+/** Who gave or withdrew the consent at `name` in a form, and when: not before its `standing`. */
+export default function ConsentFields({ control, name, standing }) {
   const today = useToday();
   const { given, byOther } = useWatch({ control, name });
   const verb = given ? 'Given' : 'Withdrawn';
+  const since = standing.at ? localDay(standing.at) : undefined;
   return (
     <>
       <FormField
@@ -35,6 +37,7 @@ export default function ConsentFields({ control, name }) {
         name={`${name}.day`}
         as={DateField}
         label={`${verb} on`}
+        minimumDate={since <= today ? since : undefined}
         maximumDate={today}
       />
     </>

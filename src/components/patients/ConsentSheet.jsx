@@ -64,11 +64,11 @@ export default function ConsentSheet({
         title={describeConsent(standing)}
         body={
           standing.given
-            ? `${meaning} ${without}`
-            : `${without} Record it if ${meaning.replace('They', 'they')}`
+            ? `They agreed ${meaning}.`
+            : `${without} Record it if they agree ${meaning}.`
         }
       />
-      <ConsentFields control={control} name="consent" />
+      <ConsentFields control={control} name="consent" standing={standing} />
     </Sheet>
   );
 }

@@ -2,13 +2,19 @@ import { FormField } from '../common/index.js';
 import BirthDateField from './BirthDateField.jsx';
 
 /** A patient's names and date of birth, in a form. */
-export default function IdentityFields({ control }) {
+export default function IdentityFields({ control, setFocus }) {
+  const thenTo = name => ({
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => setFocus(name),
+  });
   return (
     <>
       <FormField
         control={control}
         name="firstName"
         label="First name"
+        {...thenTo('lastName')}
         kind="name"
         autoComplete="off"
       />
@@ -16,6 +22,7 @@ export default function IdentityFields({ control }) {
         control={control}
         name="lastName"
         label="Last name"
+        {...thenTo('dob')}
         kind="name"
         autoComplete="off"
       />

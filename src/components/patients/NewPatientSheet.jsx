@@ -21,7 +21,7 @@ export default function NewPatientSheet({ typed, close }) {
   const today = useToday();
   const schema = useMemo(() => patientInput(today), [today]);
   const save = useSavePatient();
-  const { control, handleSubmit, formState } = useZodForm(schema, {
+  const { control, handleSubmit, setFocus, formState } = useZodForm(schema, {
     ...BLANK,
     ...guessFields(typed),
   });
@@ -40,7 +40,7 @@ export default function NewPatientSheet({ typed, close }) {
       dirty={formState.isDirty}
       footer={<Button label="Save patient" busy={save.busy} onPress={submit} />}
     >
-      <IdentityFields control={control} />
+      <IdentityFields control={control} setFocus={setFocus} />
       <AddressFields control={control} />
       <FormField
         control={control}

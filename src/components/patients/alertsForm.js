@@ -38,7 +38,7 @@ export function alertsChanges({ alerts, footRisk }, opened, now) {
   const same =
     JSON.stringify(alerts) === JSON.stringify(alertsValues(opened).alerts);
   return {
-    ...(!same && alertFields(alerts, now)),
+    ...(!same && { ...alertFields(alerts, now), seenAlerts: opened.alerts }),
     ...(footRisk !== opened.footRisk && { footRisk }),
   };
 }

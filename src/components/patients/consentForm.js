@@ -10,14 +10,14 @@ export const CONSENT_WORDS = {
   treatment: {
     title: 'Consent to treatment',
     icon: 'clipboard-check-outline',
-    meaning: 'They agree to have their feet examined and treated.',
+    meaning: 'to have their feet examined and treated',
     without: 'A visit cannot start without it.',
   },
   messaging: {
     title: 'Consent to messaging',
     icon: 'message-check-outline',
     meaning:
-      'They agree to get reminders, advice and invoices by text, e-mail or another app.',
+      'to get reminders, advice and invoices by text, e-mail or another app',
     without: 'No message can be sent without it.',
   },
 };

@@ -30,11 +30,12 @@ async function notRebooked(db) {
      CROSS JOIN patients ON patients.id = recent.patientId
      WHERE patients.archived = 0 AND NOT EXISTS (
        SELECT 1 FROM appointments AS later
-       WHERE later.patientId = recent.patientId AND later.start > recent.start
+       WHERE later.patientId = recent.patientId
+         AND later.start > min(recent.start, ?)
          AND later.status NOT IN ('cancelled', 'no_show')
      )
      GROUP BY patients.id`,
-    [toInstant(db.now() + LOOK_AHEAD_MS)],
+    [toInstant(db.now() + LOOK_AHEAD_MS), toInstant(db.now())],
   );
   return rows.map(row => ({ ...row, lastDay: localDay(row.start) }));
 }

@@ -2,6 +2,7 @@ import { toInstant } from '@footround/domain/days';
 import { sameAddress } from '@footround/domain/diary/places';
 import { CANCELLED_BY_DELETION } from '@footround/domain/merge/derive';
 import { fullAddress } from '@footround/domain/patients/address';
+import { withUnseenAlerts } from '@footround/domain/patients/alerts';
 import { isLikelyDuplicate } from '@footround/domain/patients/duplicates';
 import { defineQuery } from '../defineQuery.js';
 
@@ -42,10 +43,16 @@ const changeVisits = (tx, visits, fields) =>
     visits.map(({ id }) => ({ id, ...fields })),
   );
 
-/** Saves a patient's fields. If they have moved house, their visits at home follow. */
-export async function savePatient(tx, fields) {
+/**
+ * Saves a patient's fields. A form that changes alerts also gives the
+ * `seenAlerts` that it opened with. Visits at home follow a change of address.
+ */
+export async function savePatient(tx, { seenAlerts, ...fields }) {
   const before = await tx.get('patient', fields.id);
-  const patient = await tx.save('patient', fields);
+  const patient = await tx.save('patient', {
+    ...fields,
+    ...(before && seenAlerts && withUnseenAlerts(fields, seenAlerts, before)),
+  });
   if (before && fullAddress(before) !== fullAddress(patient)) {
     const atHome = (await visitsAhead(tx, patient.id)).filter(visit =>
       sameAddress(visit.address, fullAddress(before)),

@@ -5,23 +5,34 @@ import { defineQuery } from '../defineQuery.js';
 export const PATIENTS_PER_PAGE = 30;
 
 const AFTER_ANY_LETTER = '\uffff';
+const TERMS_COUNTED = 500;
 
-// The longest beginning has the fewest terms, so it picks the range to read.
-async function idsMatching(db, beginnings, limit) {
-  const [longest, ...others] = [...beginnings].sort(
-    (a, b) => b.length - a.length,
+const rangeOf = beginning => [beginning, beginning + AFTER_ANY_LETTER];
+
+async function rarestFirst(db, beginnings) {
+  if (beginnings.length === 1) {
+    return beginnings;
+  }
+  const rows = await db.rows(
+    `SELECT value FROM json_each(?) ORDER BY (
+       SELECT count(*) FROM (
+         SELECT 1 FROM patientTerms WHERE term >= value AND term < value || ?
+         LIMIT ${TERMS_COUNTED})
+     ), length(value) DESC`,
+    [JSON.stringify(beginnings), AFTER_ANY_LETTER],
   );
+  return rows.map(row => row.value);
+}
+
+// The rarest beginning picks the range to read, and the others filter it.
+async function idsMatching(db, beginnings, limit) {
+  const [rarest, ...others] = await rarestFirst(db, beginnings);
   const rows = await db.rows(
     `SELECT DISTINCT patientId FROM patientTerms
      WHERE term >= ? AND term < ?
      ${"AND instr(' ' || search, ?) ".repeat(others.length)}
      ORDER BY term, search LIMIT ?`,
-    [
-      longest,
-      longest + AFTER_ANY_LETTER,
-      ...others.map(beginning => ` ${beginning}`),
-      limit,
-    ],
+    [...rangeOf(rarest), ...others.map(beginning => ` ${beginning}`), limit],
   );
   return rows.map(row => row.patientId);
 }

@@ -18,7 +18,7 @@ function ConsentSwitch({ control, setValue, opened, kind }) {
   const standing = consentOf(opened, kind);
   const given = useWatch({ control, name: `${kind}.given` });
   const changed = given !== standing.given;
-  const effect = given ? meaning : without;
+  const effect = given ? `They agree ${meaning}.` : without;
   return (
     <Column role="group">
       <FormField
@@ -30,7 +30,9 @@ function ConsentSwitch({ control, setValue, opened, kind }) {
         // A name field that has gone from sight must not hold up the save.
         onChange={() => setValue(`${kind}.byOther`, false)}
       />
-      {changed && <ConsentFields control={control} name={kind} />}
+      {changed && (
+        <ConsentFields control={control} name={kind} standing={standing} />
+      )}
     </Column>
   );
 }

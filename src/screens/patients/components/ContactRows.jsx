@@ -21,7 +21,6 @@ export default function ContactRows({ patient }) {
   const dial = useTask(number => sharing.openUrl(callLink(number))).run;
   const { phone, email, accessNotes, carerName, carerPhone, carerEmail } =
     patient;
-  const address = fullAddress(patient);
   const carerGets = whatCarerGets(patient);
 
   const calling = (label, number) =>
@@ -36,11 +35,11 @@ export default function ContactRows({ patient }) {
       <ListGroup title="Contact">
         <Detail
           label="Address"
-          value={address}
+          value={`${patient.address}\n${patient.postcode}`}
           action={{
             label: 'Open in maps',
             icon: 'navigation-variant-outline',
-            onPress: () => openMaps(address),
+            onPress: () => openMaps(fullAddress(patient)),
           }}
         />
         {accessNotes ? (

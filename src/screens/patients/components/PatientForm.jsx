@@ -36,7 +36,7 @@ export default function PatientForm({ stored, searched = '' }) {
     patientFormValues(stored ?? { ...opened, ...guessFields(searched) }, today),
   );
   const schema = useMemo(() => patientFormSchema(today), [today]);
-  const { control, handleSubmit, setValue, formState } = useZodForm(
+  const { control, handleSubmit, setFocus, setValue, formState } = useZodForm(
     schema,
     initial,
   );
@@ -68,7 +68,7 @@ export default function PatientForm({ stored, searched = '' }) {
       footer={<Button label="Save patient" busy={save.busy} onPress={submit} />}
     >
       <SectionCard title="Patient" icon="account-outline">
-        <IdentityFields control={control} />
+        <IdentityFields control={control} setFocus={setFocus} />
         <FormField
           control={control}
           name="phone"

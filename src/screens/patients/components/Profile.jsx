@@ -37,7 +37,7 @@ function MainActions({ patient }) {
   );
 }
 
-export default function Profile({ patient, tab }) {
+export default function Profile({ patient }) {
   const navigation = useNavigation();
   const listed = !patient.archived;
   return (
@@ -62,7 +62,7 @@ export default function Profile({ patient, tab }) {
       {!listed && <DeletedNotice patient={patient} />}
       <ProfileHeader patient={patient} />
       <PatientAlerts patient={patient} />
-      <ProfileSections patient={patient} tab={tab} />
+      <ProfileSections patient={patient} />
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Column, Tabs, useReveal } from '../../../components/common/index.js';
+import { space } from '../../../styles/theme.js';
 import { profileTabs } from '../profileTabs.js';
 import ConsentRows from './ConsentRows.jsx';
 import ContactRows from './ContactRows.jsx';
@@ -11,23 +12,28 @@ import HealthRows from './HealthRows.jsx';
 const DETAILS = { value: 'details', label: 'Details' };
 
 /** The profile's tabs, and the one that is open. */
-export default function ProfileSections({ patient, tab }) {
+export default function ProfileSections({ patient }) {
   const navigation = useNavigation();
+  const { params } = useRoute();
   const frame = useRef(null);
   const { reveal } = useReveal();
   const { height } = useWindowDimensions();
   const { value, component: Section } =
-    profileTabs.find(each => each.value === tab) ?? DETAILS;
+    profileTabs.find(each => each.value === params.tab) ?? DETAILS;
 
   useEffect(() => {
-    if (tab) {
+    if (params.tab) {
       reveal(frame.current);
     }
-  }, [tab, reveal]);
+  }, [params, reveal]);
 
   // Its least height keeps the tabs still while the next one loads.
   return (
-    <Column ref={frame} collapsable={false} style={{ minHeight: height * 0.8 }}>
+    <Column
+      ref={frame}
+      collapsable={false}
+      style={{ marginTop: space.xs, minHeight: height * 0.8 }}
+    >
       <Tabs
         options={[DETAILS, ...profileTabs]}
         value={value}
