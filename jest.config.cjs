@@ -13,6 +13,12 @@ const untranspiled = [
   'yocto-queue',
   'uuid',
   'uqr',
+  // What pdfkit stands on.
+  'fontkit',
+  'brotli',
+  'dfa',
+  'unicode-(properties|trie)',
+  'linebreak',
 ];
 
 const shared = {
