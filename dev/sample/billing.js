@@ -1,68 +1,59 @@
-import { addDays, MINUTE_MS, toInstant } from '@footround/domain/days';
+import { DAY_MS, MINUTE_MS, toInstant } from '@footround/domain/days';
+import { lineFor, newDraft, priced } from '@footround/domain/invoices/drafting';
+import { frozenAtIssue } from '@footround/domain/invoices/issue';
 import { formatInvoiceNumber } from '@footround/domain/invoices/numbers';
-import { invoiceTotals } from '@footround/domain/invoices/totals';
-import { formatMoney } from '@footround/domain/money';
+import { TENDERS } from '@footround/domain/invoices/tenders';
 import { messageTo } from './messages.js';
 import { PRACTICE } from './practice.js';
 
 // Only the card gateway can record a payment by `card`.
-const WAYS_TO_PAY = [
-  { method: 'cash' },
-  { method: 'cash' },
-  { method: 'cash' },
-  { method: 'transfer' },
-  { method: 'transfer', via: 'reader' },
-  { method: 'transfer', via: 'reader' },
-  { method: 'transfer', via: 'cheque' },
-];
+const IN_HAND = ['cash', 'cash', 'cash', 'reader', 'reader', 'cheque'];
 
-function draftFor({ id, patient, treatments }, { chance }, discountMinor) {
-  const lines = treatments.map(({ name, priceMinor }) => ({
-    description: name,
-    qty: 1,
-    unitMinor: priceMinor,
-  }));
-  const priced = { lines, discountMinor, vatRate: 0 };
-  const { vatMinor, totalMinor } = invoiceTotals(priced);
-  return {
-    ...priced,
-    id: chance.id(),
-    patientId: patient.id,
+const SENT = ['unpaid', 'partPaid', 'paidLater'];
+const NOT_PAID = ['unpaid', 'invoiceUnsent'];
+
+const draftFor = ({ id, patient, treatments }, { chance }) => ({
+  ...newDraft({
+    practice: PRACTICE,
+    patient,
     appointmentId: id,
-    vatMinor,
-    totalMinor,
-    status: 'draft',
-  };
-}
+    lines: treatments.map(lineFor),
+  }),
+  id: chance.id(),
+});
 
 const issued = (draft, { day, patient }, { nextInvoiceSeq }) => ({
   ...draft,
+  ...frozenAtIssue(draft, { practice: PRACTICE, patient, issuedAt: day }),
   status: 'issued',
   number: formatInvoiceNumber(PRACTICE.invoicePrefix, nextInvoiceSeq()),
-  issuedAt: day,
-  dueAt: addDays(day, PRACTICE.paymentTermsDays),
-  ...(patient.carerGetsInvoices && { billTo: { name: patient.carerName } }),
 });
 
 function* paymentsOf(invoice, { outcome, end }, { chance, write }) {
-  const { totalMinor } = invoice;
-  const amounts = { partPaid: 2000, overpaid: totalMinor + 200 };
-  const payment = {
-    ...chance.pick(WAYS_TO_PAY),
-    id: chance.id(),
-    invoiceId: invoice.id,
-    amountMinor: amounts[outcome] ?? totalMinor,
-    at: toInstant(end),
-  };
-  yield write('payment', end, payment);
-  if (outcome === 'partRefunded') {
-    yield write('payment', end + MINUTE_MS, {
-      ...payment,
+  const later = outcome === 'paidLater';
+  const { method, via } = TENDERS[later ? 'transfer' : chance.pick(IN_HAND)];
+  const paymentAt = (time, fields) =>
+    write('payment', time, {
       id: chance.id(),
+      invoiceId: invoice.id,
+      method,
+      via,
+      at: toInstant(time),
+      recordedAt: toInstant(time),
+      ...fields,
+    });
+
+  const amounts = { partPaid: 2000, overpaid: invoice.totalMinor + 200 };
+  const payment = paymentAt(later ? end + chance.between(1, 6) * DAY_MS : end, {
+    amountMinor: amounts[outcome] ?? invoice.totalMinor,
+  });
+  yield payment;
+  if (outcome === 'partRefunded') {
+    yield paymentAt(end + MINUTE_MS, {
       amountMinor: -500,
-      at: toInstant(end + MINUTE_MS),
       reversesId: payment.id,
-      reason: 'Refund for a shorter visit',
+      reversalKind: 'refund',
+      reason: 'The visit was shorter than booked',
     });
   }
 }
@@ -70,8 +61,8 @@ function* paymentsOf(invoice, { outcome, end }, { chance, write }) {
 /** A completed visit's invoice, and what became of it. */
 export function* billingOf(visit, story) {
   const { outcome, end, patient } = visit;
-  const { write } = story;
-  const draft = draftFor(visit, story, 0);
+  const { chance, write } = story;
+  const draft = draftFor(visit, story);
   if (outcome === 'invoiceDraft') {
     yield write('invoice', end, draft);
     return;
@@ -85,21 +76,25 @@ export function* billingOf(visit, story) {
       voidReason: 'The agreed discount was left off',
       voidedAt: toInstant(end),
     });
-    const copy = { ...draftFor(visit, story, 500), correctsId: invoice.id };
-    invoice = issued(copy, visit, story);
+    const copy = {
+      ...draft,
+      id: chance.id(),
+      correctsId: draft.id,
+      discountMinor: 500,
+    };
+    invoice = issued(priced(copy, PRACTICE), visit, story);
   }
   yield write('invoice', end, invoice);
 
-  if (outcome === 'unpaid' || outcome === 'partPaid') {
-    const total = formatMoney(invoice.totalMinor, PRACTICE.currency);
+  if (SENT.includes(outcome)) {
     yield* messageTo(patient, story, {
       at: end,
       template: 'invoice',
       invoiceId: invoice.id,
-      text: `invoice ${invoice.number} for today’s visit comes to ${total}. Thank you.`,
+      facts: { invoice },
     });
   }
-  if (outcome !== 'unpaid' && outcome !== 'invoiceUnsent') {
+  if (!NOT_PAID.includes(outcome)) {
     yield* paymentsOf(invoice, visit, story);
   }
 }

@@ -1,4 +1,4 @@
-import { addDays, dayIn, MINUTE_MS } from '@footround/domain/days';
+import { addDays, dayIn, MINUTE_MS, weekdayOf } from '@footround/domain/days';
 
 const HOUR_MS = 60 * MINUTE_MS;
 const WEEKS_AHEAD = 9;
@@ -7,8 +7,8 @@ export const VISIT_MIN = 45;
 // When the visits of a full day start, with a break for lunch.
 export const VISIT_HOURS = [8.5, 9.5, 10.5, 11.5, 13, 14, 15, 16];
 
-const weekdayOf = day => new Date(day).getUTCDay();
-const clamp = (value, least, most) => Math.min(Math.max(value, least), most);
+// However late it is, today's last three visits are left to try the app on.
+const LAST_DONE_HOUR = VISIT_HOURS.at(-3);
 
 /** The practice's working days, from `weeks` ago until its last booking. */
 export function createCalendar({ now, weeks, timeZone }) {
@@ -24,10 +24,6 @@ export function createCalendar({ now, weeks, timeZone }) {
   const today = dayIn(timeZone, now);
   // Today is always worked: at a weekend, in place of Wednesday.
   const weekdays = [...new Set([weekdayOf(today), 1, 2, 4, 5, 3])].slice(0, 5);
-  // Out of hours, today's round slides so that it is still under way.
-  const hour = Math.floor((now - midnightOf(today)) / HOUR_MS);
-  const slide = clamp(hour - clamp(hour, 11, 14), -8, 7) * HOUR_MS;
-  const slidMidnight = midnightOf(today) + slide;
 
   const days = Array.from({ length: (weeks + WEEKS_AHEAD) * 7 }, (_, index) =>
     addDays(today, index - weeks * 7),
@@ -36,15 +32,10 @@ export function createCalendar({ now, weeks, timeZone }) {
   return {
     today,
     weekdays: [...weekdays].sort(),
-    // This is `now`, except so near midnight that the round cannot slide to it.
-    doneUntil: clamp(
-      now,
-      slidMidnight + VISIT_HOURS[1] * HOUR_MS,
-      slidMidnight + VISIT_HOURS.at(-1) * HOUR_MS,
-    ),
+    doneUntil: Math.min(now, midnightOf(today) + LAST_DONE_HOUR * HOUR_MS),
     // `offset` counts working days from today, and so a week is five.
     days: days.map((day, index) => {
-      const midnight = day === today ? slidMidnight : midnightOf(day);
+      const midnight = midnightOf(day);
       return {
         day,
         offset: index - weeks * 5,

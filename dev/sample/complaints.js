@@ -5,6 +5,7 @@ const bothFeet = foot => ({ left: foot, right: foot });
 export const COMPLAINTS = {
   thickNails: {
     reason: 'Routine nail care',
+    atFirst: 'Nails have grown too thick to cut at home.',
     subjective: [
       'Nails catching on socks. Cannot reach feet.',
       'No pain. Big toenails press in outdoor shoes.',
@@ -19,6 +20,7 @@ export const COMPLAINTS = {
   },
   longNails: {
     reason: 'Nail cutting',
+    atFirst: 'Can no longer manage own nails. No pain.',
     subjective: [
       'No concerns. Arthritis in the hands makes cutting hard.',
       'Keeping well. Poor sight, so does not cut own nails.',
@@ -32,6 +34,7 @@ export const COMPLAINTS = {
   },
   callus: {
     reason: 'Routine care and hard skin',
+    atFirst: 'Soreness under both feet for some months, worse on walking.',
     subjective: [
       'Burning under the ball of the foot after walking to the shops.',
       'Comfortable for a month, then the hard skin came back.',
@@ -51,6 +54,7 @@ export const COMPLAINTS = {
   },
   corn: {
     reason: 'Painful corn',
+    atFirst: 'Right little toe painful for three weeks, since new shoes.',
     subjective: [
       'Sharp pain in the right little toe in shoes.',
       'Corn easier in wider shoes, but sore again this week.',
@@ -64,9 +68,11 @@ export const COMPLAINTS = {
     plan: 'Corn enucleated and a silicone sleeve fitted. Nails cut and filed.',
     treatments: ['RFC', 'CORN'],
     site: 'Right foot, fifth toe',
+    product: 'Silicone toe sleeve',
   },
   fungalNail: {
     reason: 'Fungal nail review',
+    atFirst: 'Left big toenail has been discoloured for about a year.',
     subjective: [
       'Using the lacquer most weeks. No pain.',
       'Thinks the nail looks clearer at the base.',
@@ -83,6 +89,7 @@ export const COMPLAINTS = {
   },
   dryHeels: {
     reason: 'Routine care and dry heels',
+    atFirst: 'Heels dry and cracking for some months.',
     subjective: [
       'Heels rough and catching on the sheets.',
       'Using the cream when it is remembered. Heels less sore.',
@@ -92,6 +99,7 @@ export const COMPLAINTS = {
     assessment: 'Anhidrosis with heel fissures. No infection.',
     plan: 'Heels reduced and smoothed. Urea cream each night.',
     treatments: ['RFC'],
-    site: 'Both heels',
+    site: 'Both feet, heels',
+    product: 'Foot cream with 10% urea',
   },
 };

@@ -93,7 +93,7 @@ export function* rounds({ weeks, visitsPerDay }, story) {
         planned === 'dueBack'
           ? newcomer({ recallWeeks: 3 })
           : (waiting.shift() ?? newcomer());
-      const outcome = planned ?? usualOutcome(chance);
+      const outcome = planned ?? usualOutcome(offset, chance);
       yield* see(regular, date, starts[slot % starts.length], outcome, story);
 
       const lapses = !planned && chance.happens(LAPSES_PER_VISIT);

@@ -1,4 +1,4 @@
-import { toInstant } from '@footround/domain/days';
+import { MINUTE_MS, toInstant } from '@footround/domain/days';
 import { createCalendar } from './calendar.js';
 import { createChance } from './chance.js';
 import { CATALOGUE, PRACTICE } from './practice.js';
@@ -15,8 +15,8 @@ export const SIZES = {
 };
 
 /**
- * An invented practice as wire writes, one at a time: each record once, oldest
- * first, and after its parents. The same arguments give the same writes.
+ * An invented practice as wire writes, one at a time: each record once, and
+ * after its parents. The same arguments give the same writes.
  */
 export function* samplePractice({
   practitionerId,
@@ -63,6 +63,15 @@ export function* samplePractice({
   if (size === 'empty') {
     return;
   }
+
+  // Days to come leave their last slot free.
+  const away = calendar.days.find(({ offset }) => offset === 2).starts.at(-1);
+  yield write('timeOff', now, {
+    id: chance.id(),
+    start: toInstant(away),
+    end: toInstant(away + 90 * MINUTE_MS),
+    reason: 'Autoclave service',
+  });
 
   let invoices = 0;
   yield* rounds(SIZES[size], {

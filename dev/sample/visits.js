@@ -1,10 +1,9 @@
-import { DAY_MS, MINUTE_MS, toInstant } from '@footround/domain/days';
-import { PULSES, SENSATION } from '@footround/domain/notes/checklist';
-import { eachFoot, withAllFelt } from '@footround/domain/notes/findings';
+import { dateAt, DAY_MS, MINUTE_MS, toInstant } from '@footround/domain/days';
+import { fullAddress } from '@footround/domain/patients/address';
 import { billingOf } from './billing.js';
 import { VISIT_MIN } from './calendar.js';
 import { messageTo } from './messages.js';
-import { PRACTICE } from './practice.js';
+import { draftNote, lockedNote } from './notes.js';
 
 // Any other outcome is that of a completed visit.
 const STATUSES = {
@@ -16,17 +15,6 @@ const STATUSES = {
 };
 
 const CANCEL_REASONS = ['Patient unwell', 'In hospital', 'Away with family'];
-const EVALUATIONS = ['Comfortable on standing.', 'Pain eased at once.', ''];
-
-const FULL_CHECKS = ['NEW', 'DFC'];
-
-// Dry skin comes and goes, so that a foot's history has change to show.
-function findingsAt({ complaint, treatments, offset }) {
-  const skin = [offset % 4 === 0 ? 'Dry' : 'Healthy'];
-  const seen = eachFoot(side => ({ skin, ...complaint.findings[side] }));
-  const full = treatments.some(({ code }) => FULL_CHECKS.includes(code));
-  return (full ? [PULSES, SENSATION] : [PULSES]).reduce(withAllFelt, seen);
-}
 
 function treatmentCodes({ patient, complaint, first }, chance) {
   if (first) {
@@ -36,48 +24,13 @@ function treatmentCodes({ patient, complaint, first }, chance) {
   return [...complaint.treatments, ...(checked ? ['DFC'] : [])];
 }
 
-const draftNote = (
-  { id, patient, complaint, treatments, offset },
-  { chance },
-) => ({
-  id,
-  appointmentId: id,
-  patientId: patient.id,
-  subjective: chance.pick(complaint.subjective),
-  objective: complaint.objective,
-  footFindings: findingsAt({ complaint, treatments, offset }),
-  treatmentsDone: treatments.map(treatment => treatment.id),
-  status: 'draft',
-});
-
-const lockedNote = (visit, story) => ({
-  ...draftNote(visit, story),
-  assessment: visit.complaint.assessment,
-  plan: `${visit.complaint.plan} Review in ${visit.patient.recallWeeks} weeks.`,
-  evaluation: story.chance.pick(EVALUATIONS),
-  treatmentNames: visit.treatments.map(treatment => treatment.name),
-  status: 'locked',
-  lockedAt: toInstant(visit.end),
-  signedBy: PRACTICE.displayName,
-  visitAt: toInstant(visit.start),
-});
-
 function* recommendationOf({ id, patient, complaint, end, offset }, story) {
   const { chance, write, catalogue } = story;
   const treatment = catalogue[complaint.treatments.at(-1)];
-  const recommendationId = chance.id();
   const statuses =
     offset < -20 ? ['done', 'done', 'declined'] : ['suggested', 'accepted'];
-  const shared = [
-    ...messageTo(patient, story, {
-      at: end,
-      template: 'recommendation',
-      recommendationId,
-      text: `here is today’s advice. ${treatment.advice}`,
-    }),
-  ];
-  yield write('recommendation', end, {
-    id: recommendationId,
+  const recommendation = {
+    id: chance.id(),
     patientId: patient.id,
     appointmentId: id,
     treatmentId: treatment.id,
@@ -85,8 +38,20 @@ function* recommendationOf({ id, patient, complaint, end, offset }, story) {
     site: complaint.site,
     frequencyWeeks: patient.recallWeeks,
     advice: treatment.advice,
+    product: complaint.product ?? null,
     status: chance.pick(statuses),
     createdAt: toInstant(end),
+  };
+  const shared = [
+    ...messageTo(patient, story, {
+      at: end,
+      template: 'recommendation',
+      recommendationId: recommendation.id,
+      facts: { recommendation },
+    }),
+  ];
+  yield write('recommendation', end, {
+    ...recommendation,
     sharedAt: shared.length ? toInstant(end) : null,
   });
   yield* shared;
@@ -95,7 +60,7 @@ function* recommendationOf({ id, patient, complaint, end, offset }, story) {
 /** A booking's appointment, and every record that its outcome leaves. */
 export function* visitOf(booking, story) {
   const { chance, write, catalogue, clockTime } = story;
-  const { patient, complaint, start, offset, outcome, first } = booking;
+  const { patient, complaint, day, start, offset, outcome, first } = booking;
   const status = STATUSES[outcome] ?? 'completed';
   const visit = {
     ...booking,
@@ -109,17 +74,19 @@ export function* visitOf(booking, story) {
     patientId: patient.id,
     start: toInstant(start),
     durationMin: VISIT_MIN,
-    address: `${patient.address}, ${patient.postcode}`,
+    address: fullAddress(patient),
     reason: first ? 'First visit' : complaint.reason,
     status,
     cancelReason: status === 'cancelled' ? chance.pick(CANCEL_REASONS) : null,
   });
-  if (offset <= 0) {
+  if (offset === 0 || (offset < 0 && chance.happens(0.7))) {
     yield* messageTo(patient, story, {
       at: start - DAY_MS,
       template: 'reminder',
       appointmentId: visit.id,
-      text: `a reminder of the foot care visit tomorrow at ${clockTime(start)}.`,
+      visitAt: toInstant(start),
+      // The wording reads this computer's clock, which may be in another zone.
+      facts: { appointment: { start: dateAt(day, clockTime(start)) } },
     });
   }
   if (status === 'in_progress') {
