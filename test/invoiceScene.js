@@ -1,21 +1,12 @@
 import { newDraft } from '@footround/domain/invoices/drafting';
 import { issueInvoice } from '../src/store/invoices/invoiceActions.js';
-import { openStore } from '../src/store/openStore.js';
-import { anInvoice, aPatient, aPractice } from './builders.js';
-import { sqliteDriver } from './standIns/sqliteDriver.js';
+import { anInvoice } from './builders.js';
+import { storeScene } from './storeScene.js';
 
-/** A real store with a practice and a patient, on a `clock` that can be set. */
-export async function invoiceScene({ practice: fields } = {}) {
-  const clock = { now: new Date(2027, 2, 16, 10, 50).getTime() };
-  const details = aPractice(fields);
-  const driver = sqliteDriver();
-  const store = await openStore({
-    driver,
-    practitionerId: details.id,
-    now: () => clock.now,
-  });
-  const practice = await store.act(tx => tx.save('practitioner', details));
-  const patient = await store.act(tx => tx.save('patient', aPatient()));
+/** A storeScene that can `draft` and `issue` invoices for its patient. */
+export async function invoiceScene(options) {
+  const scene = await storeScene(options);
+  const { practice, patient } = scene;
 
   /** A draft of 2 × £30 less £5, unless told otherwise. */
   function draft(changes) {
@@ -25,13 +16,8 @@ export async function invoiceScene({ practice: fields } = {}) {
   }
 
   return {
-    ...store,
-    driver,
-    clock,
-    patient,
+    ...scene,
     draft,
-    issue: changes => store.act(issueInvoice, draft(changes)),
-    get: (type, id) => store.read(db => db.get(type, id)),
-    all: type => store.read(db => db.records(`SELECT data FROM ${type}s`)),
+    issue: changes => scene.act(issueInvoice, draft(changes)),
   };
 }

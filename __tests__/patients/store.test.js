@@ -13,6 +13,7 @@ import {
   aPatient,
   aPractice,
 } from '../../test/builders.js';
+import { queryPlan } from '../../test/queryPlan.js';
 import { sqliteDriver } from '../../test/standIns/sqliteDriver.js';
 
 const NOW = Date.parse('2027-02-16T12:00:00Z');
@@ -203,21 +204,8 @@ test('a refused deletion cancels nothing', async () => {
 
 test('no query reads a whole table, and matches come ready sorted', async () => {
   const patient = await add();
-  async function planOf(query, argument) {
-    const execute = jest.spyOn(driver, 'execute');
-    await store.read(query, argument);
-    const statements = [...execute.mock.calls];
-    execute.mockRestore();
-    const steps = await Promise.all(
-      statements.map(([sql, params]) =>
-        driver.execute(`EXPLAIN QUERY PLAN ${sql}`, params),
-      ),
-    );
-    return steps
-      .flat()
-      .map(step => step.detail)
-      .join('\n');
-  }
+  const planOf = (query, argument) =>
+    queryPlan(driver, () => store.read(query, argument));
 
   const wholeTable = /^SCAN (patients|patientTerms|appointments|later)$/m;
   const sortedMatches = /(patient|DISTINCT).*\n.*ORDER BY/;

@@ -6,6 +6,7 @@ import {
 import { fullName } from '@footround/domain/records/patient';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useCramped } from '../../hooks/useCramped.js';
 import { layout, space } from '../../styles/theme.js';
 import { dotted } from '../../utils/words.js';
 import { Avatar, Card, Chip, Row, Tappable, Text } from '../common/index.js';
@@ -19,6 +20,7 @@ import { formatVisitTimes, VISIT_STATUS } from './visitWords.js';
  */
 export default function VisitCard({ visit, startable = true }) {
   const navigation = useNavigation();
+  const cramped = useCramped();
   const { id, patient, district, reason, clash } = visit;
   const status = VISIT_STATUS[visit.status];
   const name = fullName(patient);
@@ -36,7 +38,7 @@ export default function VisitCard({ visit, startable = true }) {
         style={styles.body}
       >
         <Row align="flex-start">
-          <Avatar name={name} tone={status.tone} />
+          {!cramped && <Avatar name={name} tone={status.tone} />}
           <View style={layout.fill}>
             <Row gap="xs" spread wrap>
               <Text variant="label" color="secondary">

@@ -100,7 +100,11 @@ export default function Sheet({
                   {title}
                 </Text>
                 {subtitle ? (
-                  <Text variant="small" color="secondary">
+                  <Text
+                    variant="small"
+                    color="secondary"
+                    maxFontSizeMultiplier={1.4}
+                  >
                     {subtitle}
                   </Text>
                 ) : null}

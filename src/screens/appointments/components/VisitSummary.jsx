@@ -17,6 +17,7 @@ import {
   Row,
   Text,
 } from '../../../components/common/index.js';
+import { useCramped } from '../../../hooks/useCramped.js';
 import { useToday } from '../../../hooks/useNow.js';
 import { layout, space } from '../../../styles/theme.js';
 import {
@@ -47,6 +48,7 @@ const describeSeries = following =>
 export default function VisitSummary({ visit }) {
   const navigation = useNavigation();
   const today = useToday();
+  const cramped = useCramped();
   const { patient, start } = visit;
   const status = VISIT_STATUS[visit.status];
   const name = fullName(patient);
@@ -66,7 +68,7 @@ export default function VisitSummary({ visit }) {
       </View>
       <Divider />
       <ListRow
-        leading={<Avatar name={name} />}
+        leading={!cramped && <Avatar name={name} />}
         title={name}
         subtitle={
           patient.archived

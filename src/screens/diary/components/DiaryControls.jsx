@@ -18,14 +18,14 @@ const OPTIONS = Object.entries(VIEWS).map(([value, { label }]) => ({
 export default function DiaryControls({ day, viewName, onView, onShow }) {
   const today = useToday();
   return (
-    <Row gap="xs" spread wrap style={styles.controls}>
+    <Row gap="xs" wrap style={styles.controls}>
       <Tabs
         options={OPTIONS}
         value={viewName}
         onChange={onView}
         style={styles.views}
       />
-      <Row style={styles.turns}>
+      <Row spread style={styles.turns}>
         <IconButton
           icon="chevron-left"
           label="Previous week"
@@ -51,7 +51,7 @@ export default function DiaryControls({ day, viewName, onView, onShow }) {
 
 const styles = StyleSheet.create({
   controls: { marginRight: -space.md },
-  views: { minWidth: 136 },
-  turns: { gap: 0 },
+  views: { flexGrow: 1, marginRight: space.sm },
+  turns: { flexGrow: 1, gap: 0 },
   today: { paddingHorizontal: space.xs },
 });
