@@ -1,5 +1,7 @@
+import { toOutcode } from 'postcode';
+
 /** "SY8" for the stored postcode "SY8 1AA". */
-export const districtOf = postcode => postcode.split(' ')[0];
+export const districtOf = postcode => toOutcode(postcode);
 
 /** "4 Mill Lane, Ludlow, SY8 1AA" */
 export const fullAddress = ({ address, postcode }) =>

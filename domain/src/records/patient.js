@@ -9,6 +9,8 @@ const emailOrBlank = z.preprocess(
   field.email.nullable(),
 );
 
+export const LONGEST_RECALL_WEEKS = 104;
+
 export const patient = z.object({
   firstName: field.personName,
   lastName: field.personName,
@@ -44,7 +46,7 @@ export const patient = z.object({
   carerGetsMessages: field.flag,
   carerGetsInvoices: field.flag,
   accessNotes: optional(text(LIMITS.shortText)),
-  recallWeeks: optional(field.wholeNumber(1, 104)),
+  recallWeeks: optional(field.wholeNumber(1, LONGEST_RECALL_WEEKS)),
   archived: field.flag,
 });
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCramped } from '../../hooks/useCramped.js';
 import { radius } from '../../styles/theme.js';
 import { inputBox } from './Field.jsx';
 import Icon from './Icon.jsx';
@@ -14,6 +15,7 @@ export default function SearchField({
   style,
   ...input
 }) {
+  const cramped = useCramped();
   const [focused, setFocused] = useState(false);
   return (
     <View style={[inputBox({ focused }), styles.pill, style]}>
@@ -21,7 +23,7 @@ export default function SearchField({
       <Input
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={cramped ? 'Search' : label}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -2,7 +2,7 @@ import { guessFields, patientInput } from '@footround/domain/patients/input';
 import { useMemo } from 'react';
 import { useToday } from '../../hooks/useNow.js';
 import { useZodForm } from '../../hooks/useZodForm.js';
-import { Button, FormField, Sheet } from '../common/index.js';
+import { Button, FormField, Sheet, Text } from '../common/index.js';
 import AddressFields from './AddressFields.jsx';
 import IdentityFields from './IdentityFields.jsx';
 import { useSavePatient } from './useSavePatient.js';
@@ -36,7 +36,6 @@ export default function NewPatientSheet({ typed, close }) {
   return (
     <Sheet
       title="New patient"
-      subtitle="Alerts and consent can wait for the visit"
       dirty={formState.isDirty}
       footer={<Button label="Save patient" busy={save.busy} onPress={submit} />}
     >
@@ -50,6 +49,9 @@ export default function NewPatientSheet({ typed, close }) {
         autoComplete="off"
         optional
       />
+      <Text variant="small" color="secondary">
+        Alerts and consent can wait for the visit.
+      </Text>
     </Sheet>
   );
 }

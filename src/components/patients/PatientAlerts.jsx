@@ -5,6 +5,7 @@ import {
   FOOT_RISKS,
 } from '@footround/domain/patients/alerts';
 import { StyleSheet, View } from 'react-native';
+import { useCramped } from '../../hooks/useCramped.js';
 import { useSheets } from '../../hooks/useSheets.js';
 import { useTask } from '../../hooks/useTask.js';
 import { colors, layout, radius, space, tones } from '../../styles/theme.js';
@@ -54,12 +55,22 @@ function AlertChips({ patient }) {
 }
 
 function AlertPanel({ patient }) {
+  const cramped = useCramped();
   const sheets = useSheets();
   const edit = useTask(() => sheets.open(AlertsSheet, { patient }));
   const alerts = alertsOf(patient);
   const asked = alertsAsked(patient);
   const { ink, tint } = alerts.length ? tones.warning : tones.neutral;
   const quietIcon = asked ? 'check-circle-outline' : 'help-circle-outline';
+  const button = (
+    <Button
+      label={asked ? 'Change' : 'Ask now'}
+      aria-label={asked ? 'Change alerts' : 'Ask now about alerts'}
+      variant="quiet"
+      compact
+      onPress={edit.run}
+    />
+  );
   return (
     <View style={[styles.panel, { backgroundColor: tint }]}>
       <Row gap="sm">
@@ -67,13 +78,7 @@ function AlertPanel({ patient }) {
         <Text role="heading" variant="strong" color={ink} style={layout.fill}>
           Medical alerts
         </Text>
-        <Button
-          label={asked ? 'Change' : 'Ask now'}
-          aria-label={asked ? 'Change alerts' : 'Ask now about alerts'}
-          variant="quiet"
-          compact
-          onPress={edit.run}
-        />
+        {!cramped && button}
       </Row>
       <Column gap="xs" align="flex-start" style={styles.lines}>
         {alerts.map(({ alert, label, detail }) => (
@@ -93,6 +98,7 @@ function AlertPanel({ patient }) {
           <FootRisk risk={patient.footRisk} style={styles.risk} />
         )}
       </Column>
+      {cramped && button}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { LONGEST_RECALL_WEEKS } from '@footround/domain/records/patient';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import {
@@ -10,7 +11,6 @@ import { formatLongDay, formatTime } from '../../../utils/dates.js';
 import { countOf } from '../../../utils/words.js';
 import StepCard from './StepCard.jsx';
 
-const LONGEST_RECALL_WEEKS = 104;
 const SOON = [1, 2, 3, 4, 6].map(value => ({
   value,
   label: countOf(value, 'week'),

@@ -1,4 +1,5 @@
 import { recallWeeksOf } from '@footround/domain/patients/likely';
+import { LONGEST_RECALL_WEEKS } from '@footround/domain/records/patient';
 import {
   FormField,
   SectionCard,
@@ -11,7 +12,7 @@ function RecallStepper({ value, ...stepper }) {
     <Stepper
       value={recallWeeksOf({ recallWeeks: value })}
       min={1}
-      max={104}
+      max={LONGEST_RECALL_WEEKS}
       format={weeks => countOf(weeks, 'week')}
       {...stepper}
     />

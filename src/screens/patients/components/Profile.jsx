@@ -10,12 +10,14 @@ import {
 } from '../../../components/common/index.js';
 import PatientAlerts from '../../../components/patients/PatientAlerts.jsx';
 import useCallPatient from '../../../components/patients/useCallPatient.jsx';
+import { useCramped } from '../../../hooks/useCramped.js';
 import DeletedNotice from './DeletedNotice.jsx';
 import ProfileHeader from './ProfileHeader.jsx';
 import ProfileSections from './ProfileSections.jsx';
 
 function MainActions({ patient }) {
   const call = useCallPatient();
+  const cramped = useCramped();
   const book = useBooking();
   return (
     <Row gap="sm">
@@ -29,7 +31,7 @@ function MainActions({ patient }) {
       )}
       <Button
         label="Book a visit"
-        icon="calendar-plus"
+        icon={!cramped && 'calendar-plus'}
         fill
         onPress={() => book({ patientId: patient.id })}
       />

@@ -79,9 +79,9 @@ export default function ProfileHeader({ patient }) {
   const name = fullName(patient);
   return (
     <Card style={styles.card}>
-      <Row gap="lg">
+      <Row gap="lg" wrap>
         <Avatar name={name} size={72} />
-        <View style={layout.fill}>
+        <View style={layout.shrink}>
           <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
             {name}
           </Text>
