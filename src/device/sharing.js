@@ -5,6 +5,10 @@
 //                              and always says 'shared'
 import { Linking, Platform, Share } from 'react-native';
 
+// React Native drops iOS's answer when an app is chosen and then cancelled. If
+// the sheet closes with it, only the next share shows that this one has ended.
+let endLastShare = () => {};
+
 export const sharing = {
   platform: Platform.OS,
 
@@ -19,11 +23,12 @@ export const sharing = {
   },
 
   async share({ message, title }) {
-    // An e-mail's subject is `title` on Android and `subject` on iOS.
-    const { action } = await Share.share(
-      { message, title },
-      { subject: title },
-    );
+    endLastShare();
+    const { action } = await new Promise((resolve, reject) => {
+      endLastShare = () => resolve({ action: Share.dismissedAction });
+      // An e-mail's subject is `title` on Android and `subject` on iOS.
+      Share.share({ message, title }, { subject: title }).then(resolve, reject);
+    });
     return action === Share.dismissedAction ? 'dismissed' : 'shared';
   },
 };
