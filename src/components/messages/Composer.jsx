@@ -3,11 +3,10 @@ import { StyleSheet } from 'react-native';
 import { useSheets } from '../../hooks/useSheets.js';
 import { useTask } from '../../hooks/useTask.js';
 import { colors, layout, radius, space } from '../../styles/theme.js';
-import { Column, IconBox, Tappable, Text } from '../common/index.js';
+import { IconBox, Tappable, Text } from '../common/index.js';
 import ComposeSheet from './ComposeSheet.jsx';
-import ObstacleNotice from './ObstacleNotice.jsx';
 
-/** The pill that starts a message to a patient, or says why it cannot. */
+/** The pill that starts a message to a patient. Show ConsentNotice near it. */
 export default function Composer({ patient }) {
   const sheets = useSheets();
   const obstacle = patientObstacle(patient);
@@ -15,21 +14,18 @@ export default function Composer({ patient }) {
     sheets.open(ComposeSheet, { about: { patientId: patient.id } }),
   );
   return (
-    <Column gap="sm">
-      <ObstacleNotice obstacle={obstacle} patientId={patient.id} />
-      <Tappable
-        aria-label="Compose"
-        accessibilityHint={obstacle?.reason}
-        disabled={Boolean(obstacle)}
-        onPress={() => compose.run()}
-        style={styles.pill}
-      >
-        <Text color="secondary" style={layout.fill}>
-          Compose…
-        </Text>
-        <IconBox icon="pencil" size={44} round solid />
-      </Tappable>
-    </Column>
+    <Tappable
+      aria-label="Compose"
+      accessibilityHint={obstacle?.reason}
+      disabled={Boolean(obstacle)}
+      onPress={() => compose.run()}
+      style={styles.pill}
+    >
+      <Text color="secondary" style={layout.fill}>
+        Compose…
+      </Text>
+      <IconBox icon="pencil" size={44} round solid />
+    </Tappable>
   );
 }
 

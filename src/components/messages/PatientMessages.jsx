@@ -5,6 +5,7 @@ import { useQuery } from '../../hooks/useQuery.js';
 import { thread } from '../../store/messages/threads.js';
 import { Button, Column, Loaded } from '../common/index.js';
 import Composer from './Composer.jsx';
+import ConsentNotice from './ConsentNotice.jsx';
 import LogEntry from './LogEntry.jsx';
 import NoMessages from './NoMessages.jsx';
 
@@ -21,6 +22,7 @@ export default function PatientMessages({ patientId }) {
         patient && (
           <Column>
             <Composer patient={patient} />
+            <ConsentNotice patientId={patientId} />
             {messages.length === 0 && <NoMessages patient={patient} />}
             {messages.map((message, index) => (
               <LogEntry

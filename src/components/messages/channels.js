@@ -23,9 +23,11 @@ export const CHANNELS = {
   },
 };
 
+const unbroken = text => text.replace(/ /g, '\u00a0');
+
 /** "To Ann Price · 07700 900123" */
 export const addressLine = (name, address, channel) =>
   dotted(
     name && `To ${name}`,
-    channel === 'sms' ? formatPhone(address) : address,
+    channel === 'sms' ? unbroken(formatPhone(address)) : address,
   );

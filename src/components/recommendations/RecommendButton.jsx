@@ -1,5 +1,7 @@
+import { useQuery } from '../../hooks/useQuery.js';
 import { useSheets } from '../../hooks/useSheets.js';
 import { useTask } from '../../hooks/useTask.js';
+import { patientById } from '../../store/patients/patients.js';
 import { Button } from '../common/index.js';
 import RecommendationSheet from './RecommendationSheet.jsx';
 
@@ -10,9 +12,13 @@ export default function RecommendButton({
   ...button
 }) {
   const sheets = useSheets();
+  const { data: patient } = useQuery(patientById, patientId);
   const open = useTask(() =>
     sheets.open(RecommendationSheet, { patientId, appointmentId }),
   );
+  if (patient?.archived) {
+    return null;
+  }
   return (
     <Button
       label="Recommend treatment"

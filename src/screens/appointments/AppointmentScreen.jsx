@@ -6,7 +6,9 @@ import {
   Loaded,
   Screen,
 } from '../../components/common/index.js';
+import MessageButton from '../../components/messages/MessageButton.jsx';
 import PatientAlerts from '../../components/patients/PatientAlerts.jsx';
+import VisitRecommendations from '../../components/recommendations/VisitRecommendations.jsx';
 import { useQuery } from '../../hooks/useQuery.js';
 import { visitById } from '../../store/diary/visits.js';
 import ContactButtons from './components/ContactButtons.jsx';
@@ -16,13 +18,17 @@ import VisitActions from './components/VisitActions.jsx';
 import VisitSummary from './components/VisitSummary.jsx';
 
 function Details({ visit }) {
+  const ids = { patientId: visit.patientId, appointmentId: visit.id };
+  const missed = ['cancelled', 'no_show'].includes(visit.status);
   return (
     <>
       <StatusNotice visit={visit} />
       <VisitSummary visit={visit} />
       <ContactButtons visit={visit} />
+      <MessageButton label="Message patient" about={ids} compact />
       <PatientAlerts patient={visit.patient} />
       <VisitActions visit={visit} />
+      {!missed && <VisitRecommendations {...ids} unexplained />}
     </>
   );
 }

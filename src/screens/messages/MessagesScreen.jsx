@@ -59,7 +59,7 @@ export default function MessagesScreen({ navigation }) {
       scroll={false}
       pinned={
         <SearchField
-          label="Search by patient"
+          label="Find a patient"
           value={asked.text}
           onChange={text => setAsked({ text, limit: PAGE })}
         />

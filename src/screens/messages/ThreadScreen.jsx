@@ -8,6 +8,7 @@ import {
   Screen,
 } from '../../components/common/index.js';
 import Composer from '../../components/messages/Composer.jsx';
+import ConsentNotice from '../../components/messages/ConsentNotice.jsx';
 import LogEntry from '../../components/messages/LogEntry.jsx';
 import NoMessages from '../../components/messages/NoMessages.jsx';
 import { useToday } from '../../hooks/useNow.js';
@@ -28,8 +29,14 @@ function Messages({ patient, messages, onEndReached }) {
       />
     );
   }
+  const notice = <ConsentNotice patientId={patient.id} />;
   if (!messages.length) {
-    return <NoMessages patient={patient} />;
+    return (
+      <>
+        {notice}
+        <NoMessages patient={patient} />
+      </>
+    );
   }
   return (
     <FlatList
@@ -43,6 +50,7 @@ function Messages({ patient, messages, onEndReached }) {
           today={today}
         />
       )}
+      ListHeaderComponent={notice}
       onEndReached={onEndReached}
       contentContainerStyle={styles.list}
     />

@@ -62,3 +62,12 @@ export const thread = defineQuery(TYPES, async (db, { patientId, limit }) => {
     more: messages.length > limit,
   };
 });
+
+/** What has gone out about an invoice, newest first. */
+export const invoiceMessages = defineQuery(['message'], (db, invoiceId) =>
+  db.records(
+    `SELECT data FROM messages WHERE invoiceId = ? AND notSentAt IS NULL
+     ORDER BY sentAt DESC`,
+    [invoiceId],
+  ),
+);

@@ -1,6 +1,11 @@
-import { toInstant } from '@footround/domain/days';
-import { OPEN_STATUSES } from '@footround/domain/recommendations/status';
+import { localDay, toInstant } from '@footround/domain/days';
+import { VISIT_MINUTES } from '@footround/domain/records/diary';
+import {
+  bookFrom,
+  OPEN_STATUSES,
+} from '@footround/domain/recommendations/status';
 import { defineQuery } from '../defineQuery.js';
+import { lastAndNextVisit } from '../diary/visits.js';
 import { LIST } from '../tables.js';
 
 const OPEN = JSON.stringify(OPEN_STATUSES);
@@ -16,16 +21,39 @@ export const openRecommendations = defineQuery(
     ),
 );
 
-/** A patient's recommendations: the open ones, then the rest, newest first. */
+/** A patient's `recommendations`, open ones first, and whether there are `more`. */
 export const patientRecommendations = defineQuery(
   ['recommendation'],
-  (db, { patientId, limit }) =>
-    db.records(
+  async (db, { patientId, limit }) => {
+    const found = await db.records(
       `SELECT data FROM recommendations WHERE patientId = ?
        ORDER BY status IN ${LIST} DESC, createdAt DESC LIMIT ?`,
-      [patientId, OPEN, limit],
-    ),
+      [patientId, OPEN, limit + 1],
+    );
+    return {
+      recommendations: found.slice(0, limit),
+      more: found.length > limit,
+    };
+  },
 );
+
+/** What the booking sheet starts from, for a recommendation. */
+export async function bookingFor(db, recommendation) {
+  const { patientId, treatmentId, title } = recommendation;
+  const { last } = await lastAndNextVisit(db, patientId);
+  // The visit at which it was made may not be completed yet.
+  const madeAt = await db.get('appointment', recommendation.appointmentId);
+  const seen = [last, madeAt].flatMap(visit =>
+    visit ? localDay(visit.start) : [],
+  );
+  const minutes = (await db.get('treatment', treatmentId))?.durationMin;
+  return {
+    patientId,
+    reason: title,
+    day: bookFrom(recommendation, seen.sort().pop(), localDay(db.now())),
+    ...(minutes >= VISIT_MINUTES.min && { durationMin: minutes }),
+  };
+}
 
 /** `keepAdvice` also makes the advice the usual one for its treatment. */
 export async function saveRecommendation(tx, { keepAdvice, ...fields }) {

@@ -1,6 +1,6 @@
 import { localDay } from '@footround/domain/days';
 import { TEMPLATES } from '@footround/domain/messages/templates';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   Avatar,
   Card,
@@ -8,8 +8,9 @@ import {
   Row,
   Text,
 } from '../../../components/common/index.js';
-import { layout } from '../../../styles/theme.js';
 import { formatRelativeDay, formatTime } from '../../../utils/dates.js';
+
+const LEAST_NAME_WIDTH = 100;
 
 const whenSent = (sentAt, today) =>
   localDay(sentAt) === today
@@ -35,13 +36,14 @@ export default function ThreadRow({
   today,
   onPress,
 }) {
+  const flexBasis = LEAST_NAME_WIDTH * useWindowDimensions().fontScale;
   return (
     <Card onPress={onPress}>
       <Row>
         <Avatar name={name} />
         <Column gap="xs" fill>
-          <Row spread wrap style={styles.heading}>
-            <Text variant="strong" style={layout.shrink}>
+          <Row gap="xs" align="baseline" wrap>
+            <Text variant="strong" style={[styles.name, { flexBasis }]}>
               {name}
             </Text>
             {latest && (
@@ -59,4 +61,4 @@ export default function ThreadRow({
   );
 }
 
-const styles = StyleSheet.create({ heading: { rowGap: 0 } });
+const styles = StyleSheet.create({ name: { flexGrow: 1, flexShrink: 1 } });

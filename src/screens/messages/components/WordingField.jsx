@@ -1,15 +1,8 @@
-import {
-  insertPlaceholder,
-  placeholdersFor,
-} from '@footround/domain/messages/placeholders';
+import { insertPlaceholder } from '@footround/domain/messages/placeholders';
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  ChoiceChip,
-  Field,
-  Row,
-  TextField,
-} from '../../../components/common/index.js';
+import { TextField } from '../../../components/common/index.js';
+import PlaceholderChips from './PlaceholderChips.jsx';
 
 /** A template's wording, over the placeholders that a tap puts at the caret. */
 export default function WordingField({ kind, value, onChange, ...field }) {
@@ -44,26 +37,11 @@ export default function WordingField({ kind, value, onChange, ...field }) {
         inputStyle={styles.wording}
         {...field}
       />
-      <Field
-        label="Tap to insert"
-        hint="{name} is whoever gets the message. To a carer, {your} becomes the patient’s name."
-      >
-        <Row gap="sm" wrap style={styles.chips}>
-          {placeholdersFor(kind).map(name => (
-            <ChoiceChip
-              key={name}
-              label={`{${name}}`}
-              aria-label={`Insert {${name}}`}
-              onPress={() => insert(name)}
-            />
-          ))}
-        </Row>
-      </Field>
+      <PlaceholderChips kind={kind} onPick={insert} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   wording: { minHeight: 168 },
-  chips: { rowGap: 0 },
 });

@@ -2,6 +2,7 @@ import { missingSections, SECTIONS } from '@footround/domain/notes/sections';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Button, Loaded } from '../../../components/common/index.js';
+import VisitRecommendations from '../../../components/recommendations/VisitRecommendations.jsx';
 import { useRuntime } from '../../../hooks/useRuntime.js';
 import { useSheets } from '../../../hooks/useSheets.js';
 import { useTask } from '../../../hooks/useTask.js';
@@ -98,6 +99,10 @@ export default function NoteEditor({
             />
             <TreatmentsCard {...{ session, catalogue }} />
             <SectionEditor {...propsFor(PLAN)} copiable />
+            <VisitRecommendations
+              patientId={patient.id}
+              appointmentId={visit.id}
+            />
             <SectionEditor {...propsFor(EVALUATION)} />
           </>
         )}

@@ -1,0 +1,41 @@
+import { templatesForInvoice } from '@footround/domain/messages/topics';
+import { useToday } from '../../hooks/useNow.js';
+import { useQuery } from '../../hooks/useQuery.js';
+import { invoiceMessages } from '../../store/messages/threads.js';
+import { formatDateTime } from '../../utils/dates.js';
+import { Column, Text } from '../common/index.js';
+import { CHANNELS } from './channels.js';
+import MessageButton from './MessageButton.jsx';
+
+const LABELS = {
+  invoice: 'Send invoice',
+  overdue: 'Chase payment',
+  receipt: 'Send receipt',
+};
+
+/** Sends an invoice, its chaser or its receipt, and says when each last went. */
+export default function InvoiceMessageButtons({ invoice, ...button }) {
+  const { id: invoiceId, patientId } = invoice;
+  const templates = templatesForInvoice(invoice, useToday());
+  const { data: sent = [] } = useQuery(invoiceMessages, invoiceId);
+
+  return templates.map((template, index) => {
+    const last = sent.find(message => message.template === template);
+    return (
+      <Column key={template} gap="xs">
+        <MessageButton
+          label={LABELS[template]}
+          icon="send-outline"
+          about={{ patientId, template, invoiceId }}
+          unexplained={index < templates.length - 1}
+          {...button}
+        />
+        {last && (
+          <Text variant="small" color="secondary" center>
+            {CHANNELS[last.channel].logged}, {formatDateTime(last.sentAt)}
+          </Text>
+        )}
+      </Column>
+    );
+  });
+}
