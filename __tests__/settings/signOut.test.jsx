@@ -49,9 +49,11 @@ test('with no signal it says what would be lost, and staying loses nothing', asy
   await expectClearedPhone(app);
 });
 
-test('an autosaved draft counts as unsent work', async () => {
+test('an autosaved draft that cannot be queued counts as unsent work', async () => {
   const app = await withUnsentPatient();
-  await app.runtime.drafts.save('a-visit', { subjective: 'Sore heel' });
+  const { drafts } = app.runtime;
+  await drafts.save('a-visit', { subjective: 'Sore heel' });
+  jest.spyOn(drafts, 'load').mockRejectedValue(new Error('disk I/O error'));
   await signOut();
   expect(await screen.findByText('Changes to 1 note draft')).toBeVisible();
   await press('Sign out and lose it');

@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { anInvoice, aPatient, aPayment } from '../../test/builders.js';
+import {
+  anAppointment,
+  anInvoice,
+  aNote,
+  aPatient,
+  aPayment,
+} from '../../test/builders.js';
 import { press, renderApp, signedInRuntime } from '../../test/renderApp.jsx';
 
 const patient = aPatient();
@@ -82,7 +88,7 @@ describe('a refused write', () => {
     expect(app.account.data('patient', patientId).archived).toBe(true);
   });
 
-  test('warns if discarding would erase the only copy', async () => {
+  test('warns if discarding would erase the only copy, and opens its record', async () => {
     const payment = aPayment({ invoiceId: invoice.id });
     const refund = () =>
       save(
@@ -107,6 +113,9 @@ describe('a refused write', () => {
     expect(
       screen.getByText(/only on this phone, and will be erased/),
     ).toBeVisible();
+    await press('Keep it');
+    await press('Open');
+    expect(screen.getByRole('heading', { name: /FH-0001/ })).toBeVisible();
   });
 });
 
@@ -122,7 +131,7 @@ describe('a conflict', () => {
         alertDetails: { allergies: 'iodine' },
       }),
     });
-    expect(screen.getByText(/Diabetes.*Allergies: latex/)).toBeVisible();
+    expect(screen.getByText(/Diabetes\s• Allergies: latex/)).toBeVisible();
     await press('Put it back');
     await expectAllSettled(app);
     expect(app.account.data('patient', patientId)).toMatchObject({
@@ -147,6 +156,29 @@ describe('a conflict', () => {
     expect(app.account.data('patient', patientId)).toMatchObject({
       consentMessaging,
       gpName: 'Dr Rao',
+    });
+  });
+
+  describe('over a note', () => {
+    const visit = anAppointment({ patientId, status: 'in_progress' });
+    const twoDrafts = {
+      before: save('appointment', visit),
+      here: save('note', aNote(visit, { plan: 'Refer to the GP.' })),
+      there: save('note', aNote(visit)),
+    };
+
+    test('opens the note, which offers the text that lost', async () => {
+      await afterDisagreeing(twoDrafts);
+      await press('Open note');
+      expect(await screen.findByText(/Refer to the GP/)).toBeVisible();
+    });
+
+    test('shows the text itself once the note has been discarded', async () => {
+      const app = await afterDisagreeing(twoDrafts);
+      await app.act(tx => tx.remove('note', visit.id));
+      expect(screen.getByText(/Refer to the GP/)).toBeVisible();
+      await press('Not needed');
+      await expectAllSettled(app);
     });
   });
 

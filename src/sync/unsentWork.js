@@ -1,3 +1,4 @@
+import { queueLeftoverDrafts } from '../store/notes/draftSession.js';
 import { queuedByType } from '../store/practice/queue.js';
 
 async function unsentWork({ store, drafts }) {
@@ -12,6 +13,8 @@ async function unsentWork({ store, drafts }) {
  */
 export async function sendUnsentWork(runtime) {
   const { store, drafts } = runtime;
+  // A draft that cannot be queued stays where it is, and is counted below.
+  await queueLeftoverDrafts({ store, drafts }).catch(() => {});
   // With nothing to send there is no need to wait for a download.
   if ((await unsentWork({ store, drafts })).length) {
     await runtime.syncNow();

@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useCramped } from '../../hooks/useCramped.js';
 import { colors, layout, radius, space, TARGET } from '../../styles/theme.js';
 import Gradient from './Gradient.jsx';
 import Icon from './Icon.jsx';
@@ -26,6 +27,7 @@ export default function Button({
   ...props
 }) {
   const ink = INKS[variant];
+  const cramped = useCramped();
   return (
     <Tappable
       aria-label={label}
@@ -45,7 +47,7 @@ export default function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={ink} />
       ) : (
-        icon && <Icon name={icon} size={20} color={ink} />
+        icon && !cramped && <Icon name={icon} size={20} color={ink} />
       )}
       <Text
         variant={compact ? 'label' : 'strong'}

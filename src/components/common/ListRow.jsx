@@ -1,11 +1,15 @@
 import { StyleSheet, View } from 'react-native';
+import { useCramped } from '../../hooks/useCramped.js';
 import { layout, space } from '../../styles/theme.js';
 import Icon from './Icon.jsx';
 import IconBox from './IconBox.jsx';
 import Tappable from './Tappable.jsx';
 import Text from './Text.jsx';
 
-/** A row: an `icon` or `leading` element, `title`, `subtitle`, then `trailing` or a chevron. */
+/**
+ * A row: an `icon` or `leading` element, `title`, `subtitle`, then `trailing` or
+ * a chevron. In large text the icon goes, and `trailing` moves under the words.
+ */
 export default function ListRow({
   title,
   subtitle,
@@ -20,13 +24,14 @@ export default function ListRow({
   ...props
 }) {
   const Frame = onPress ? Tappable : View;
+  const cramped = useCramped();
   return (
     <Frame
       onPress={onPress && (() => onPress())}
       style={[styles.row, style]}
       {...props}
     >
-      {icon ? <IconBox icon={icon} tone={tone} /> : leading}
+      {icon ? !cramped && <IconBox icon={icon} tone={tone} /> : leading}
       <View style={layout.fill}>
         <Text variant="strong">{title}</Text>
         {subtitle ? (
@@ -35,11 +40,12 @@ export default function ListRow({
           </Text>
         ) : null}
         {children}
+        {cramped && trailing && <View style={styles.under}>{trailing}</View>}
       </View>
       {trailing === undefined && onPress ? (
         <Icon name="chevron-right" color="muted" />
       ) : (
-        trailing
+        !cramped && trailing
       )}
     </Frame>
   );
@@ -53,4 +59,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  under: { alignItems: 'flex-start', marginTop: space.xs },
 });

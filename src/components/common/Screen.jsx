@@ -28,7 +28,8 @@ export default function Screen({
   children,
 }) {
   const { onBack, onSettings } = useContext(HeaderContext);
-  const { top, left, right } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const runsUnderHomeBar = scroll && !footer && !floating;
   return (
     <View style={[styles.screen, { paddingLeft: left, paddingRight: right }]}>
       <View style={[styles.header, { paddingTop: top }]}>
@@ -36,7 +37,7 @@ export default function Screen({
           {onBack && (
             <IconButton icon="arrow-left" label="Back" onPress={onBack} />
           )}
-          <View style={layout.fill}>
+          <View style={styles.titles}>
             <Text
               role="heading"
               variant="title"
@@ -69,7 +70,13 @@ export default function Screen({
       </View>
       <View style={layout.fill}>
         {scroll ? (
-          <ScrollBody ref={bodyRef} contentStyle={floating && layout.list}>
+          <ScrollBody
+            ref={bodyRef}
+            contentStyle={[
+              floating && layout.list,
+              runsUnderHomeBar && { paddingBottom: bottom + space.lg },
+            ]}
+          >
             {children}
           </ScrollBody>
         ) : (
@@ -77,7 +84,7 @@ export default function Screen({
         )}
         {floating}
       </View>
-      <Footer>{footer}</Footer>
+      {!runsUnderHomeBar && <Footer>{footer}</Footer>}
     </View>
   );
 }
@@ -89,7 +96,8 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  bar: { minHeight: 56, padding: space.xs },
+  bar: { minHeight: 56, paddingHorizontal: space.xs },
+  titles: { flex: 1, paddingTop: space.xs, paddingBottom: 6 },
   indented: { paddingLeft: space.lg },
   pinned: {
     gap: space.sm,

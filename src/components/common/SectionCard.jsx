@@ -1,3 +1,4 @@
+import { useCramped } from '../../hooks/useCramped.js';
 import { layout } from '../../styles/theme.js';
 import Card from './Card.jsx';
 import IconBox from './IconBox.jsx';
@@ -14,10 +15,11 @@ export default function SectionCard({
   children,
   ...props
 }) {
+  const cramped = useCramped();
   return (
     <Card {...props}>
       <Row>
-        {icon && <IconBox icon={icon} tone={tone} size={34} />}
+        {icon && !cramped && <IconBox icon={icon} tone={tone} size={34} />}
         <Text role="heading" variant="heading" style={layout.fill}>
           {title}
         </Text>

@@ -7,6 +7,8 @@ import Covered from './Covered.jsx';
 import CrashBoundary from './CrashBoundary.jsx';
 import Sheet, { CloseSheetContext } from './Sheet.jsx';
 
+const DOUBLE_TAP_MS = 500;
+
 const OpenSheet = memo(({ sheet: { Component, props, navigation, close } }) => (
   <NavigationContext value={navigation}>
     <CloseSheetContext value={close}>
@@ -21,12 +23,24 @@ const OpenSheet = memo(({ sheet: { Component, props, navigation, close } }) => (
 export default function SheetHost({ children }) {
   const [stack, setStack] = useState([]);
   const opened = useRef(0);
+  const newest = useRef(null);
 
   const sheetsFor = useCallback(navigation => {
     const open = (Component, props) =>
       new Promise(resolve => {
+        // A second tap can land before the first one's sheet covers its button.
+        const at = Date.now();
+        if (
+          newest.current?.Component === Component &&
+          at - newest.current.at < DOUBLE_TAP_MS
+        ) {
+          return resolve();
+        }
+        newest.current = { Component, at };
+
         const key = ++opened.current;
         function close(result) {
+          newest.current = null;
           setStack(sheets => sheets.filter(sheet => sheet.key !== key));
           resolve(result);
         }

@@ -39,7 +39,7 @@ export default function SyncStatusScreen() {
     >
       <SyncSummary />
       <Loaded query={report} count={1}>
-        {({ conflicts, refused, waiting }) => {
+        {({ conflicts, refused, waiting, catalogue }) => {
           const shown = conflicts.length + refused.length;
           return (
             <>
@@ -47,7 +47,7 @@ export default function SyncStatusScreen() {
                 <SectionTitle title="Changed on two devices" />
               )}
               {conflicts.map(conflict => (
-                <ConflictCard key={conflict.id} conflict={conflict} />
+                <ConflictCard key={conflict.id} {...{ conflict, catalogue }} />
               ))}
               {refused.length > 0 && (
                 <SectionTitle title="Refused by the server" />

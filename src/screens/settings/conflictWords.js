@@ -1,4 +1,5 @@
 import { formatMoney } from '@footround/domain/money';
+import { fieldsInWords } from '@footround/domain/notes/words';
 import { alertsOf, describeAlert } from '@footround/domain/patients/alerts';
 import {
   CONSENT_KINDS,
@@ -33,7 +34,10 @@ const consentKindOf = lost =>
 const WORDS = {
   alerts: conflict => ({
     title: 'A medical alert was dropped',
-    body: `The version that was kept lacks this. ${alertsOf(conflict.lost).map(describeAlert).join('. ')}.`,
+    body: [
+      'The version that was kept lacks:',
+      ...alertsOf(conflict.lost).map(describeAlert),
+    ].join('\n• '),
     restore: 'Put it back',
     dismiss: 'Leave it off',
     open: toPatient(conflict),
@@ -48,18 +52,32 @@ const WORDS = {
       open: toPatient(conflict),
     };
   },
-  noteText: ({ recordId }) => ({
-    title: 'A note was written twice',
-    body: 'One version was kept. Open the note to read what the other said, and add it if you want it.',
-    open: { label: 'Open note', route: ['Note', { appointmentId: recordId }] },
-  }),
+  noteText: (conflict, { catalogue }) =>
+    conflict.hasNote
+      ? {
+          title: 'A note was written twice',
+          body: 'One version was kept. Open the note to read what the other said, and add it if you want it.',
+          open: {
+            label: 'Open note',
+            route: ['Note', { appointmentId: conflict.recordId }],
+          },
+        }
+      : {
+          title: 'Text from a discarded note',
+          body: fieldsInWords(conflict.lost, catalogue),
+          dismiss: 'Not needed',
+          open: {
+            label: 'Open visit',
+            route: ['Appointment', { appointmentId: conflict.recordId }],
+          },
+        },
   renumbered: conflict => ({
     title: 'An invoice has a new number',
     body: `${conflict.lost.number} was already taken, so this invoice is ${conflict.invoice?.number ?? 'numbered afresh'}. If you wrote the old number down for anyone, tell them.`,
     dismiss: 'Got it',
     open: toInvoice(conflict),
   }),
-  invoiceReplaced(conflict, currency) {
+  invoiceReplaced(conflict, { currency }) {
     const { lines, totalMinor } = conflict.lost;
     const items = lines.map(line => `${line.qty} × ${line.description}`);
     return {
@@ -72,5 +90,5 @@ const WORDS = {
 };
 
 /** A conflict as `{ title, body, open }`, and the labels of `restore` and `dismiss` if it has them. */
-export const describeConflict = (conflict, currency) =>
-  WORDS[conflict.kind](conflict, currency);
+export const describeConflict = (conflict, practice) =>
+  WORDS[conflict.kind](conflict, practice);

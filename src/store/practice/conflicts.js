@@ -8,7 +8,7 @@ export const openConflictCount = defineQuery(['conflict'], async db => {
   return count;
 });
 
-/** Open conflicts, each with `lost` parsed, its `patient`, and its `invoice` if it has one. */
+/** Open conflicts, each with `lost` parsed, and the records that it is about. */
 export async function openConflicts(db, limit) {
   const conflicts = await db.records(
     'SELECT data FROM conflicts WHERE resolved = 0 ORDER BY recordId LIMIT ?',
@@ -18,15 +18,15 @@ export async function openConflicts(db, limit) {
     'patient',
     conflicts.map(each => each.patientId),
   );
-  const invoices = await db.byId(
-    'invoice',
-    conflicts.map(each => each.recordId),
-  );
+  const recordIds = conflicts.map(each => each.recordId);
+  const invoices = await db.byId('invoice', recordIds);
+  const notes = await db.byId('note', recordIds);
   return conflicts.map(conflict => ({
     ...conflict,
     lost: JSON.parse(conflict.lost),
     patient: patients[conflict.patientId] ?? null,
     invoice: invoices[conflict.recordId] ?? null,
+    hasNote: conflict.recordId in notes,
   }));
 }
 

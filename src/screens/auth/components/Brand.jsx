@@ -17,7 +17,7 @@ export default function Brand({ tagline }) {
         Footround
       </Text>
       {tagline ? (
-        <Text color="onPrimarySoft" center>
+        <Text color="onPrimarySoft" center maxFontSizeMultiplier={1.4}>
           {tagline}
         </Text>
       ) : null}

@@ -47,7 +47,7 @@ export default function EmailStep({ email, notice, onSent }) {
         control={control}
         name="email"
         label="E-mail address"
-        hint="We’ll send you a code. New here? This makes your account too."
+        hint="New or returning, we’ll send you a code."
         kind="email"
         icon="email-outline"
         autoComplete="email"

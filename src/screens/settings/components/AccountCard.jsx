@@ -5,14 +5,16 @@ import {
   Row,
   Text,
 } from '../../../components/common/index.js';
+import { useCramped } from '../../../hooks/useCramped.js';
 import { useSession } from '../../../hooks/useSession.js';
 
 export default function AccountCard() {
   const { practice, account } = useSession();
+  const cramped = useCramped();
   return (
     <Card>
       <Row>
-        <Avatar name={practice.displayName} size={56} />
+        {!cramped && <Avatar name={practice.displayName} size={56} />}
         <Column gap="none" fill>
           <Text variant="heading">{practice.displayName}</Text>
           <Text variant="label" color="secondary">

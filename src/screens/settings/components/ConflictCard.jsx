@@ -10,12 +10,13 @@ import {
 import { describeConflict } from '../conflictWords.js';
 import ProblemCard from './ProblemCard.jsx';
 
-export default function ConflictCard({ conflict }) {
+export default function ConflictCard({ conflict, catalogue }) {
   const navigation = useNavigation();
-  const { title, body, open, restore, dismiss } = describeConflict(
-    conflict,
-    useMoney().currency,
-  );
+  const { currency } = useMoney();
+  const { title, body, open, restore, dismiss } = describeConflict(conflict, {
+    currency,
+    catalogue,
+  });
   const restoring = useAction(restoreToPatient);
   const resolving = useAction(resolveConflict);
 
@@ -39,7 +40,7 @@ export default function ConflictCard({ conflict }) {
         },
       ]}
     >
-      <Text>{body}</Text>
+      <Text selectable>{body}</Text>
     </ProblemCard>
   );
 }
