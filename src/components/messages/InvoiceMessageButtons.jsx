@@ -14,7 +14,7 @@ const LABELS = {
 };
 
 /** Sends an invoice, its chaser or its receipt, and says when each last went. */
-export default function InvoiceMessageButtons({ invoice, ...button }) {
+export default function InvoiceMessageButtons({ invoice }) {
   const { id: invoiceId, patientId } = invoice;
   const templates = templatesForInvoice(invoice, useToday());
   const { data: sent = [] } = useQuery(invoiceMessages, invoiceId);
@@ -28,7 +28,6 @@ export default function InvoiceMessageButtons({ invoice, ...button }) {
           icon="send-outline"
           about={{ patientId, template, invoiceId }}
           unexplained={index < templates.length - 1}
-          {...button}
         />
         {last && (
           <Text variant="small" color="secondary" center>

@@ -2,7 +2,7 @@ import { useRuntime } from '../../hooks/useRuntime.js';
 import { useSheets } from '../../hooks/useSheets.js';
 import { useTask } from '../../hooks/useTask.js';
 import { patientById } from '../../store/patients/patients.js';
-import { Notice } from '../common/index.js';
+import { Notice, Text } from '../common/index.js';
 import ConsentSheet from '../patients/ConsentSheet.jsx';
 
 /** Why a message cannot go, if it cannot, with the way to record a missing consent. */
@@ -18,10 +18,17 @@ export default function ObstacleNotice({ obstacle, patientId }) {
     return null;
   }
   const { code, reason } = obstacle;
+  if (code === 'waiting') {
+    return (
+      <Text variant="small" color="secondary" center>
+        {reason}
+      </Text>
+    );
+  }
   return (
     <Notice
       tone="neutral"
-      icon={code === 'waiting' ? 'cloud-sync-outline' : 'message-off-outline'}
+      icon="message-off-outline"
       body={reason}
       action={
         code === 'no_consent' && {

@@ -7,6 +7,7 @@ import {
   Screen,
 } from '../../../components/common/index.js';
 import { routeTo } from '../../../components/invoices/routeTo.js';
+import InvoiceMessageButtons from '../../../components/messages/InvoiceMessageButtons.jsx';
 import InvoiceFigures from '../components/InvoiceFigures.jsx';
 import InvoiceHeadline from './InvoiceHeadline.jsx';
 import InvoiceHistory from './InvoiceHistory.jsx';
@@ -63,6 +64,7 @@ export default function IssuedInvoice({ details }) {
     >
       <InvoiceHeadline invoice={invoice} />
       <InvoiceNotices details={details} />
+      <InvoiceMessageButtons invoice={invoice} />
       <Card>
         <InvoiceFigures invoice={invoice} />
       </Card>

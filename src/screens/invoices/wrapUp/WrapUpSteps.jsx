@@ -3,6 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { Screen } from '../../../components/common/index.js';
+import InvoiceMessageButtons from '../../../components/messages/InvoiceMessageButtons.jsx';
+import VisitRecommendations from '../../../components/recommendations/VisitRecommendations.jsx';
 import BookingCard from './BookingCard.jsx';
 import PaymentCard from './PaymentCard.jsx';
 import StepFooter from './StepFooter.jsx';
@@ -46,6 +48,12 @@ export default function WrapUpSteps({ invoice, patient, dueMinor, nextVisit }) {
       <View ref={bookingCard} collapsable={false}>
         <BookingCard nextVisit={nextVisit} step={steps.booking} />
       </View>
+      <InvoiceMessageButtons invoice={invoice} />
+      <VisitRecommendations
+        patientId={patient.id}
+        appointmentId={appointmentId}
+        unexplained={invoice.status !== 'draft'}
+      />
     </Screen>
   );
 }
