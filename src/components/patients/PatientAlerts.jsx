@@ -8,7 +8,14 @@ import { StyleSheet, View } from 'react-native';
 import { useCramped } from '../../hooks/useCramped.js';
 import { useSheets } from '../../hooks/useSheets.js';
 import { useTask } from '../../hooks/useTask.js';
-import { colors, layout, radius, space, tones } from '../../styles/theme.js';
+import {
+  colors,
+  layout,
+  radius,
+  space,
+  TARGET,
+  tones,
+} from '../../styles/theme.js';
 import { formatDate } from '../../utils/dates.js';
 import { Button, Chip, Column, Icon, Row, Text } from '../common/index.js';
 import AlertsSheet from './AlertsSheet.jsx';
@@ -73,7 +80,7 @@ function AlertPanel({ patient }) {
   );
   return (
     <View style={[styles.panel, { backgroundColor: tint }]}>
-      <Row gap="sm">
+      <Row gap="sm" style={styles.heading}>
         <Icon name={alerts.length ? 'alert' : quietIcon} color={ink} />
         <Text role="heading" variant="strong" color={ink} style={layout.fill}>
           Medical alerts
@@ -119,6 +126,7 @@ const styles = StyleSheet.create({
     paddingBottom: space.md,
     borderRadius: radius.card,
   },
+  heading: { minHeight: TARGET },
   lines: { paddingRight: space.md },
   risk: { marginTop: space.xs, backgroundColor: colors.card },
 });

@@ -2,8 +2,6 @@ import PatientFormScreen from '../../screens/patients/PatientFormScreen.jsx';
 import PatientScreen from '../../screens/patients/PatientScreen.jsx';
 import PatientsScreen from '../../screens/patients/PatientsScreen.jsx';
 
-const getId = ({ params }) => params?.patientId;
-
 export default {
   tab: {
     name: 'Patients',
@@ -11,7 +9,7 @@ export default {
     icon: 'account-group-outline',
   },
   screens: [
-    { name: 'Patient', component: PatientScreen, getId },
-    { name: 'PatientForm', component: PatientFormScreen, getId },
+    { name: 'Patient', component: PatientScreen },
+    { name: 'PatientForm', component: PatientFormScreen },
   ],
 };
