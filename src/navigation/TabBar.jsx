@@ -1,23 +1,11 @@
-import { useEffect, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, Tappable, Text } from '../components/common/index.js';
+import { useKeyboardShown } from '../hooks/useKeyboardShown.js';
 import { colors, radius, space } from '../styles/theme.js';
 import { tabs } from './routes/index.js';
 
 const MOST_SHOWN = 99;
 const useNoBadge = () => 0;
-
-function useKeyboardShown() {
-  const [shown, setShown] = useState(false);
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setShown(true)),
-      Keyboard.addListener('keyboardDidHide', () => setShown(false)),
-    ];
-    return () => subscriptions.forEach(each => each.remove());
-  }, []);
-  return shown;
-}
 
 function TabButton({ tab, selected, onPress }) {
   const { name, icon, useBadge = useNoBadge } = tab;

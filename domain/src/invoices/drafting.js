@@ -1,4 +1,5 @@
 import { shareOf } from '../money.js';
+import { findTreatment } from '../notes/treatments.js';
 import { invoiceTotals } from './totals.js';
 
 export const lineFor = treatment => ({
@@ -11,11 +12,10 @@ export const lineFor = treatment => ({
 export const linesFor = (treatmentsDone, catalogue) =>
   treatmentsDone.map(done =>
     lineFor(
-      catalogue.find(each => each.id === done) ??
-        catalogue.find(each => [each.code, each.name].includes(done)) ?? {
-          name: done,
-          priceMinor: 0,
-        },
+      findTreatment(catalogue, done) ?? {
+        name: done,
+        priceMinor: 0,
+      },
     ),
   );
 

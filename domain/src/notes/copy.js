@@ -3,6 +3,7 @@ import { OBSERVATIONS, OTHER } from './checklist.js';
 import { combineFeet, eachFoot } from './findings.js';
 import { withPhrase } from './phrases.js';
 import { hasContent } from './sections.js';
+import { findTreatment } from './treatments.js';
 
 // Pulses and sensation stay behind: they count only on the day they are tested.
 const copiable = foot =>
@@ -15,9 +16,10 @@ const copiable = foot =>
 /** The findings wait in `copiedFindings`, outside the record, until confirmed. */
 export function copyVisit(draft, last, catalogue) {
   const findings = eachFoot(side => copiable(last.footFindings[side]));
-  const offered = last.treatmentsDone.filter(id =>
-    catalogue.some(treatment => treatment.id === id && !treatment.archived),
-  );
+  const offered = last.treatmentsDone
+    .map(done => findTreatment(catalogue, done))
+    .filter(treatment => treatment && !treatment.archived)
+    .map(treatment => treatment.id);
   return {
     copiedFrom: { noteId: last.id, visitAt: last.visitAt },
     copiedFindings: hasContent(findings) ? findings : null,

@@ -104,9 +104,18 @@ export const hasAbnormalResult = (feet, test) =>
     ),
   );
 
-/** Records a test as normal at every site of both feet. */
+export const untestedSites = (results, test) =>
+  test.sites.filter(site => !results.some(result => result.site === site));
+
+/** Records a test as normal at each site of a foot that has no result yet. */
+export const withRestFelt = (foot, test) =>
+  untestedSites(findingsOf(foot, test), test).reduce(
+    (soFar, site) => withFinding(soFar, test, { term: test.terms[0], site }),
+    foot,
+  );
+
 export const withAllFelt = (feet, test) =>
-  eachFoot(side => withSites(feet[side], test, test.terms[0], test.sites));
+  eachFoot(side => withRestFelt(feet[side], test));
 
 /** Puts a check back to "Not assessed" on both feet. */
 export const withoutCheck = (feet, check) =>

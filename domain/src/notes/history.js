@@ -1,16 +1,18 @@
 // Reading across a patient's locked notes, which come newest first.
 import { CHECKLIST, TESTS } from './checklist.js';
-import { findingsOf, isAssessed } from './findings.js';
+import { findingsOf, hasAbnormalResult, isAssessed } from './findings.js';
 import { findingsInWords } from './words.js';
 
-/** When each of pulses and sensation was last tested, or null. */
+function lastResult(notes, test) {
+  const note = notes.find(each => isAssessed(each.footFindings, test));
+  return note
+    ? { at: note.visitAt, abnormal: hasAbnormalResult(note.footFindings, test) }
+    : null;
+}
+
+/** For pulses and for sensation, the last test as `{ at, abnormal }`, or null. */
 export const lastTested = notes =>
-  Object.fromEntries(
-    TESTS.map(test => [
-      test.key,
-      notes.find(note => isAssessed(note.footFindings, test))?.visitAt ?? null,
-    ]),
-  );
+  Object.fromEntries(TESTS.map(test => [test.key, lastResult(notes, test)]));
 
 function stateOf(check, { term, site }, findings) {
   if (findings.some(found => found.term === term && found.site === site)) {

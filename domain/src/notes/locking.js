@@ -1,7 +1,7 @@
 import { toInstant } from '../days.js';
 import { note as noteSchema } from '../records/clinical.js';
 import { RuleError } from '../RuleError.js';
-import { treatmentNamesOf } from './words.js';
+import { treatmentNamesOf } from './treatments.js';
 
 export const isLocked = note => note?.status === 'locked';
 

@@ -1,7 +1,8 @@
 // A note in words, for the screen and for print.
 import { CHECKLIST, FEET, OTHER } from './checklist.js';
-import { findingsOf, sitesOf } from './findings.js';
+import { findingsOf, sitesOf, untestedSites } from './findings.js';
 import { hasContent, SECTIONS } from './sections.js';
+import { treatmentNamesOf } from './treatments.js';
 
 export const NOT_ASSESSED = 'Not assessed';
 
@@ -24,11 +25,22 @@ export function findingsInWords(check, findings) {
     .join('; ');
 }
 
+// A test that was left part done says so, or the rest would read as normal.
+function checkInWords(foot, check) {
+  const findings = findingsOf(foot, check);
+  const partDone =
+    check.tested &&
+    findings.some(finding => finding.site) &&
+    untestedSites(findings, check).length > 0;
+  const words = findingsInWords(check, findings);
+  return partDone ? `${words}; elsewhere not assessed` : words;
+}
+
 /** What was recorded of a foot, as `{ title, text }` lines. */
 export const recordedLines = foot =>
   CHECKLIST.map(check => ({
     title: check.title,
-    text: findingsInWords(check, findingsOf(foot, check)),
+    text: checkInWords(foot, check),
   })).filter(line => line.text);
 
 /** The recorded lines, then one that names whatever was not assessed. */
@@ -42,16 +54,6 @@ export function footInWords(foot) {
     ...(text ? [{ title: NOT_ASSESSED, text }] : []),
   ];
 }
-
-/**
- * A note's treatments by name: as signed, or else from the catalogue. Text that
- * is no id in the catalogue stands for itself.
- */
-export const treatmentNamesOf = (note, catalogue) =>
-  note.treatmentNames ??
-  (note.treatmentsDone ?? []).map(
-    id => catalogue.find(treatment => treatment.id === id)?.name ?? id,
-  );
 
 /** Any of a note's written fields as plain text, a line each. */
 export function fieldsInWords(fields, catalogue) {

@@ -1,7 +1,15 @@
 import { FEET } from '@footround/domain/notes/checklist';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { Button, EmptyState, Row } from '../common/index.js';
+import { formatDate } from '../../utils/dates.js';
+import {
+  Button,
+  Column,
+  EmptyState,
+  Row,
+  SectionTitle,
+} from '../common/index.js';
+import Addenda from './Addenda.jsx';
 import FootHistoryTable, { HistoryKey } from './FootHistoryTable.jsx';
 
 const ROOM_FOR_FOUR = 375;
@@ -48,6 +56,16 @@ export default function FootHistory({ notes, onReadMore }) {
           {FEET.map(foot => (
             <FootHistoryTable key={foot.side} {...foot} notes={shown} />
           ))}
+          {shown
+            .filter(note => note.addenda.length)
+            .map(note => (
+              <Column key={note.id} gap="sm">
+                <SectionTitle
+                  title={`* Added to the note of ${formatDate(note.visitAt)}`}
+                />
+                <Addenda note={note} />
+              </Column>
+            ))}
         </>
       ) : (
         <EmptyState

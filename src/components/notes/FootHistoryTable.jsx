@@ -71,12 +71,13 @@ export default function FootHistoryTable({ side, title, notes }) {
             key={index}
             aria-hidden
             variant="caption"
-            color="secondary"
+            color={notes[index].addenda.length ? 'warning' : 'secondary'}
             center
             maxFontSizeMultiplier={1.2}
             style={styles.cell}
           >
             {date.replaceAll(' ', '\n')}
+            {notes[index].addenda.length > 0 && '*'}
           </Text>
         ))}
       </View>
@@ -100,7 +101,7 @@ export default function FootHistoryTable({ side, title, notes }) {
 }
 
 const styles = StyleSheet.create({
-  key: { justifyContent: 'center', rowGap: 0 },
+  key: { justifyContent: 'center' },
   head: { paddingVertical: space.md },
   group: {
     paddingVertical: space.sm,

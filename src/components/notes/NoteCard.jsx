@@ -1,5 +1,5 @@
 import { isEnteredInError, isLocked } from '@footround/domain/notes/locking';
-import { treatmentNamesOf } from '@footround/domain/notes/words';
+import { treatmentNamesOf } from '@footround/domain/notes/treatments';
 import { formatDateTime } from '../../utils/dates.js';
 import { Card, Chip, Column, Row, Text } from '../common/index.js';
 import Addenda from './Addenda.jsx';

@@ -7,6 +7,7 @@ import {
 } from '@footround/domain/notes/locking';
 import { lostByEditing } from '@footround/domain/notes/lostText';
 import { RuleError } from '@footround/domain/RuleError';
+import { resolveConflict } from '../practice/conflicts.js';
 import { wholeCatalogue } from './notes.js';
 
 async function noteAndVisit(tx, id) {
@@ -51,14 +52,11 @@ export async function lockNote(tx, id) {
   );
 }
 
-export const dismissLostText = (tx, conflictId) =>
-  tx.save('conflict', { id: conflictId, resolved: true });
-
 /** `conflictId` names the lost text that this addendum takes in, if any. */
 export async function addAddendum(tx, { noteId, conflictId, ...addendum }) {
   const { note } = await noteAndVisit(tx, noteId);
   if (conflictId) {
-    await dismissLostText(tx, conflictId);
+    await resolveConflict(tx, conflictId);
   }
   return tx.save('note', withAddendum(note, addendum, tx.now()));
 }

@@ -16,7 +16,10 @@ function whenTested(feet, test, lastTested) {
     return isAllFelt(feet, test) ? 'Tested today' : 'Partly tested today';
   }
   const last = lastTested[test.key];
-  return last ? `Last tested ${formatDate(last)}` : 'No recent test';
+  if (!last) {
+    return 'No recent test';
+  }
+  return `Last tested ${formatDate(last.at)}${last.abnormal ? ': not all normal' : ''}`;
 }
 
 /** One tap for a test that is normal throughout. It never overwrites one that was not. */

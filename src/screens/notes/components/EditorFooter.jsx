@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { Button, Column, Row, Text } from '../../../components/common/index.js';
 import { formatTime } from '../../../utils/dates.js';
 import { useDraftState } from '../useDraft.js';
-import { useSaveBeforeLeaving } from '../useSaveBeforeLeaving.js';
 import SectionLetter from './SectionLetter.jsx';
 
 function Progress({ session, section }) {
@@ -13,39 +12,44 @@ function Progress({ session, section }) {
   return <SectionLetter {...{ section, filled }} size={20} />;
 }
 
+function savingInWords({ savedAt, failure }) {
+  if (failure) {
+    return 'Not saved';
+  }
+  return savedAt ? `Saved ${formatTime(savedAt)}` : 'Saves as you go';
+}
+
 /** How far the note has got and when it was last saved, beside Sign & lock. */
 export default function EditorFooter({ session, onSign }) {
-  const savedAt = useDraftState(session, state => state.savedAt);
-  const failure = useDraftState(session, state => state.failure);
-  useSaveBeforeLeaving(session);
+  const saving = useDraftState(session, savingInWords);
+  const failed = useDraftState(session, state => Boolean(state.failure));
   return (
-    <>
-      {failure && (
+    <Row gap="sm" wrap>
+      <Column gap="xs">
+        <Row style={styles.letters}>
+          {SECTIONS.map(section => (
+            <Progress key={section.key} {...{ session, section }} />
+          ))}
+        </Row>
         <Text
-          role="alert"
-          aria-live="assertive"
-          variant="label"
-          color="danger"
+          variant={failed ? 'label' : 'small'}
+          color={failed ? 'danger' : 'secondary'}
           maxFontSizeMultiplier={1.3}
         >
-          {failure}
+          {saving}
         </Text>
-      )}
-      <Row>
-        <Column gap="xs">
-          <Row style={styles.letters}>
-            {SECTIONS.map(section => (
-              <Progress key={section.key} {...{ session, section }} />
-            ))}
-          </Row>
-          <Text variant="small" color="secondary" maxFontSizeMultiplier={1.3}>
-            {savedAt ? `Saved ${formatTime(savedAt)}` : 'Saves as you go'}
-          </Text>
-        </Column>
-        <Button label="Sign & lock" icon="lock-outline" fill onPress={onSign} />
-      </Row>
-    </>
+      </Column>
+      <Button
+        label="Sign & lock"
+        icon="lock-outline"
+        style={styles.sign}
+        onPress={onSign}
+      />
+    </Row>
   );
 }
 
-const styles = StyleSheet.create({ letters: { gap: 2 } });
+const styles = StyleSheet.create({
+  letters: { gap: 2 },
+  sign: { flexGrow: 1, maxWidth: '100%' },
+});

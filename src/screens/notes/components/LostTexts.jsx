@@ -8,8 +8,8 @@ import {
 import { useAction } from '../../../hooks/useAction.js';
 import { useQuery } from '../../../hooks/useQuery.js';
 import { useSheets } from '../../../hooks/useSheets.js';
-import { dismissLostText } from '../../../store/notes/actions.js';
 import { lostTexts } from '../../../store/notes/notes.js';
+import { resolveConflict } from '../../../store/practice/conflicts.js';
 
 const DISMISS_QUESTION = {
   title: 'Leave this text out?',
@@ -23,7 +23,7 @@ const DISMISS_QUESTION = {
 export default function LostTexts({ noteId, catalogue, keepLabel, onKeep }) {
   const sheets = useSheets();
   const query = useQuery(lostTexts, noteId);
-  const dismissing = useAction(dismissLostText);
+  const dismissing = useAction(resolveConflict);
 
   async function dismiss(id) {
     if (await sheets.confirm(DISMISS_QUESTION)) {

@@ -1,5 +1,5 @@
 import { hasContent, SECTIONS } from '@footround/domain/notes/sections';
-import { treatmentNamesOf } from '@footround/domain/notes/words';
+import { treatmentNamesOf } from '@footround/domain/notes/treatments';
 import { Fragment } from 'react';
 import {
   Column,
@@ -30,7 +30,7 @@ function Part({ mark, title, text, children }) {
 }
 
 /** A whole note, to be read. */
-export default function NoteBody({ note, catalogue }) {
+export default function NoteBody({ note, catalogue, chart = true }) {
   const feet = note.footFindings;
   return (
     <Column>
@@ -43,7 +43,7 @@ export default function NoteBody({ note, catalogue }) {
           >
             {section.key === 'objective' && (
               <>
-                {hasContent(feet) && <FeetChart feet={feet} />}
+                {chart && hasContent(feet) && <FeetChart feet={feet} />}
                 <FeetInWords feet={feet} />
               </>
             )}

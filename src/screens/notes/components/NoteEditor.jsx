@@ -1,18 +1,21 @@
 import { missingSections, SECTIONS } from '@footround/domain/notes/sections';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { Button, Loaded } from '../../../components/common/index.js';
+import { Keyboard } from 'react-native';
+import { IconButton, Loaded } from '../../../components/common/index.js';
 import VisitRecommendations from '../../../components/recommendations/VisitRecommendations.jsx';
+import { useKeyboardShown } from '../../../hooks/useKeyboardShown.js';
 import { useRuntime } from '../../../hooks/useRuntime.js';
 import { useSheets } from '../../../hooks/useSheets.js';
 import { useTask } from '../../../hooks/useTask.js';
 import { lockNote } from '../../../store/notes/actions.js';
 import { useDraftSession } from '../useDraftSession.js';
+import DraftGuard from './DraftGuard.jsx';
 import DraftLostText from './DraftLostText.jsx';
 import EditorFooter from './EditorFooter.jsx';
 import FeetPanel from './FeetPanel.jsx';
 import FootRiskField from './FootRiskField.jsx';
-import LastNoteSheet from './LastNoteSheet.jsx';
+import LastNoteButton from './LastNoteButton.jsx';
 import NoteFrame from './NoteFrame.jsx';
 import QuickStart from './QuickStart.jsx';
 import SectionEditor from './SectionEditor.jsx';
@@ -34,6 +37,8 @@ export default function NoteEditor({
   const opened = useDraftSession(visit);
   const session = opened.data;
   const editors = useRef({}).current;
+  // The keyboard needs the footer's room, and a stray thumb must not find Sign & lock.
+  const typing = useKeyboardShown();
   const [refused, setRefused] = useState(false);
 
   const signing = useTask(async () => {
@@ -67,24 +72,26 @@ export default function NoteEditor({
     <NoteFrame
       {...{ visit, patient }}
       actions={
-        lastNote && (
-          <Button
-            label="Last note"
-            variant="quiet"
-            compact
-            onPress={() =>
-              sheets.open(LastNoteSheet, { note: lastNote, catalogue })
-            }
+        typing ? (
+          <IconButton
+            icon="check"
+            label="Finish typing"
+            tone="info"
+            onPress={Keyboard.dismiss}
           />
+        ) : (
+          lastNote && <LastNoteButton note={lastNote} catalogue={catalogue} />
         )
       }
       footer={
-        session && <EditorFooter session={session} onSign={signing.run} />
+        session &&
+        !typing && <EditorFooter session={session} onSign={signing.run} />
       }
     >
       <Loaded query={opened} height={160}>
         {() => (
           <>
+            <DraftGuard session={session} />
             <DraftLostText noteId={visit.id} {...{ session, catalogue }} />
             <QuickStart {...{ session, lastNote, catalogue }} />
             <SectionEditor {...propsFor(SUBJECTIVE)} />

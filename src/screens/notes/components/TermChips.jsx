@@ -3,8 +3,9 @@ import {
   hasFinding,
   toggleFinding,
 } from '@footround/domain/notes/findings';
-import { StyleSheet } from 'react-native';
-import { ChoiceChip, Row } from '../../../components/common/index.js';
+import { StyleSheet, View } from 'react-native';
+import { ChoiceChip } from '../../../components/common/index.js';
+import { space } from '../../../styles/theme.js';
 import { useFoot } from '../useDraft.js';
 
 /** A check's terms as chips: for one `site`, or else for the whole foot. */
@@ -16,7 +17,7 @@ export default function TermChips({ session, side, check, site }) {
     .map(found => found.term);
   const terms = [...(site ? [] : [check.clear]), ...check.terms, ...recorded];
   return (
-    <Row gap="sm" wrap style={styles.chips}>
+    <View style={styles.chips}>
       {[...new Set(terms)].map(term => (
         <ChoiceChip
           key={term}
@@ -28,8 +29,10 @@ export default function TermChips({ session, side, check, site }) {
           }
         />
       ))}
-    </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+});

@@ -1,4 +1,4 @@
-import { treatmentNamesOf } from '@footround/domain/notes/words';
+import { treatmentNamesOf } from '@footround/domain/notes/treatments';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import {
