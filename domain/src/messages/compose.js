@@ -8,7 +8,7 @@ export const USUAL_MINUTES_LATE = 15;
 /**
  * A message ready to send.
  * - `about`: `{ template, to, minutesLate }` and the ids of its records. With no
- *   `template` the text is empty. `to` is 'patient' or 'carer'.
+ *   `template` the text is empty. `to` is a recipient's role.
  * - `facts`: those records, the `practice`, its saved `templates`, and `now`.
  *
  * `blocked` is why it cannot be sent at all. `notReady` is why it cannot be sent

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useQuery } from '../../hooks/useQuery.js';
 import { readyMessage } from '../../store/messages/readyMessages.js';
 import { messageTopics } from '../../store/messages/topics.js';
+import { dotted } from '../../utils/words.js';
 import { Button, ChoiceChips, Loaded, Notice, Sheet } from '../common/index.js';
 import { addressLine, CHANNELS } from './channels.js';
 import DeliveryChoices from './DeliveryChoices.jsx';
@@ -13,6 +14,12 @@ import ObstacleNotice from './ObstacleNotice.jsx';
 import { useSendMessage } from './useSendMessage.js';
 
 const keyOf = topic => JSON.stringify(topic.about);
+
+const describe = ({ recipient }, channel, template) =>
+  dotted(
+    TEMPLATES[template]?.label,
+    addressLine(recipient.name, addressOf(recipient, channel), channel),
+  );
 
 // Undefined while they are being read. The first is chosen to begin with.
 function useTopics(about) {
@@ -72,15 +79,8 @@ export default function ComposeSheet({ about: opened, close }) {
 
   return (
     <Sheet
-      title={TEMPLATES[opened.template]?.label ?? 'New message'}
-      subtitle={
-        ready &&
-        addressLine(
-          ready.recipient.name,
-          addressOf(ready.recipient, channel),
-          channel,
-        )
-      }
+      title="New message"
+      subtitle={ready && describe(ready, channel, opened.template)}
       dirty={Object.values(edits).some(Boolean)}
       footer={
         ready && (

@@ -21,7 +21,7 @@ export default function LogEntrySheet({ message, close }) {
 
   return (
     <Sheet
-      title={TEMPLATES[message.template]?.label ?? 'Message'}
+      title="Message"
       subtitle={addressLine(recipientName, recipientAddress, message.channel)}
       footer={
         <Button
@@ -32,7 +32,12 @@ export default function LogEntrySheet({ message, close }) {
         />
       }
     >
-      <Bubble text={message.body} faded={Boolean(notSentAt)} selectable />
+      <Bubble
+        heading={TEMPLATES[message.template]?.label}
+        text={message.body}
+        faded={Boolean(notSentAt)}
+        selectable
+      />
       <Notice
         tone="neutral"
         icon={icon}

@@ -8,7 +8,11 @@ import {
 } from '../common/index.js';
 import FrequencyField from './FrequencyField.jsx';
 
-const FOOT_OPTIONS = FEET.map(foot => ({ value: foot, label: foot }));
+const FOOT_OPTIONS = FEET.map(foot => ({
+  value: foot,
+  label: foot.split(' ')[0],
+  'aria-label': foot,
+}));
 
 /** The fields of the recommendation sheet. `catalogue` includes archived treatments. */
 export default function RecommendationFields({ form, catalogue }) {

@@ -29,7 +29,8 @@ export default function RecommendationMenu({ recommendation, close }) {
       subtitle={STATUSES[current].label}
       footer={
         <Button
-          label="Edit recommendation"
+          label="Edit"
+          aria-label="Edit recommendation"
           icon="pencil-outline"
           variant="secondary"
           onPress={edit}

@@ -49,7 +49,7 @@ export default function RecommendationSheet({
 
   return (
     <Sheet
-      title={recommendation ? 'Edit recommendation' : 'Recommend treatment'}
+      title="Recommend treatment"
       subtitle={ready && fullName(ready.patient)}
       dirty={form.formState.isDirty}
       footer={

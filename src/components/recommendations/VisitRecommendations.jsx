@@ -1,7 +1,13 @@
 import { Fragment, memo } from 'react';
 import { useQuery } from '../../hooks/useQuery.js';
 import { openRecommendations } from '../../store/recommendations/recommendations.js';
-import { Divider, Loaded, SectionCard } from '../common/index.js';
+import {
+  Card,
+  Column,
+  Divider,
+  Loaded,
+  SectionTitle,
+} from '../common/index.js';
 import ConsentNotice from '../messages/ConsentNotice.jsx';
 import Recommendation from './Recommendation.jsx';
 import RecommendButton from './RecommendButton.jsx';
@@ -17,20 +23,23 @@ function VisitRecommendations({ patientId, appointmentId, unexplained }) {
     return add;
   }
   return (
-    <SectionCard title="Recommendations" icon="lightbulb-on-outline">
-      <Loaded query={query}>
-        {open =>
-          open.map(recommendation => (
-            <Fragment key={recommendation.id}>
-              <Recommendation recommendation={recommendation} brief />
-              <Divider />
-            </Fragment>
-          ))
-        }
-      </Loaded>
-      {!unexplained && <ConsentNotice patientId={patientId} />}
-      {add}
-    </SectionCard>
+    <Column gap="sm">
+      <SectionTitle title="Recommended" />
+      <Card>
+        <Loaded query={query}>
+          {open =>
+            open.map(recommendation => (
+              <Fragment key={recommendation.id}>
+                <Recommendation recommendation={recommendation} brief />
+                <Divider />
+              </Fragment>
+            ))
+          }
+        </Loaded>
+        {!unexplained && <ConsentNotice patientId={patientId} />}
+        {add}
+      </Card>
+    </Column>
   );
 }
 

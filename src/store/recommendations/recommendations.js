@@ -1,5 +1,4 @@
 import { localDay, toInstant } from '@footround/domain/days';
-import { VISIT_MINUTES } from '@footround/domain/records/diary';
 import {
   bookFrom,
   OPEN_STATUSES,
@@ -46,12 +45,13 @@ export async function bookingFor(db, recommendation) {
   const seen = [last, madeAt].flatMap(visit =>
     visit ? localDay(visit.start) : [],
   );
-  const minutes = (await db.get('treatment', treatmentId))?.durationMin;
+  const treatment = await db.get('treatment', treatmentId);
+  const { defaultVisitMin } = await db.practice();
   return {
     patientId,
     reason: title,
     day: bookFrom(recommendation, seen.sort().pop(), localDay(db.now())),
-    ...(minutes >= VISIT_MINUTES.min && { durationMin: minutes }),
+    durationMin: Math.max(defaultVisitMin, treatment?.durationMin ?? 0),
   };
 }
 
