@@ -73,7 +73,7 @@ export default function VisitSummary({ visit }) {
         subtitle={
           patient.archived
             ? 'Deleted patient'
-            : `Age ${ageOn(patient.dob, today)}`
+            : `Aged ${ageOn(patient.dob, today)}`
         }
         onPress={
           patient.archived

@@ -13,7 +13,6 @@ export default function Swipeable({ onSwipe, children }) {
   const [shift] = useState(() => new Animated.Value(0));
 
   const swipe = usePanGesture({
-    testID: 'diary-swipe',
     activeOffsetX: [-SLOP, SLOP],
     failOffsetY: [-SLOP, SLOP],
     onUpdate: ({ translationX }) => shift.setValue(translationX),
