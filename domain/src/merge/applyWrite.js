@@ -6,7 +6,7 @@ import { RuleError } from '../RuleError.js';
 import { bringBack } from './derive.js';
 import { holdsWrite } from './results.js';
 import { ruleFor } from './rules/index.js';
-import { stampAfter, standingOf } from './standing.js';
+import { pastStamps, stampAfter, standingOf } from './standing.js';
 
 const isImmutable = (type, data) =>
   Boolean(data) &&
@@ -145,13 +145,17 @@ export function applyWrite(write, set, context, hooks) {
       updatedAt,
       data: type === 'patient' ? { ...kept, updatedAt } : kept,
       deleted: !kept,
-      meta: { ...standing.meta, device: standing.device },
+      meta: {
+        ...standing.meta,
+        device: standing.device,
+        past: pastStamps(stored),
+      },
     });
   } else {
     set.put({ ...stored, meta: standing.meta });
   }
 
-  if (kept && bringsPatientBack(merge, kept)) {
+  if (kept && !context.onPhone && bringsPatientBack(merge, kept)) {
     bringBack(set, kept.patientId);
   }
   return { status: accepted ? 'applied' : 'superseded', versions };

@@ -3,10 +3,16 @@ import { toInstant } from '../days.js';
 // A phone's idea of the server's time is off by a slow round trip at most.
 const CLOCK_TOLERANCE_MS = 10_000;
 const SENDERS_REMEMBERED = 16;
+const STAMPS_REMEMBERED = 8;
 
 /** The first stamp at or after `time` that is later than the stored one. */
 export const stampAfter = (stored, time) =>
   toInstant(Math.max(time, stored ? Date.parse(stored.updatedAt) + 1 : 0));
+
+/** The stamps that a record has had, for the `meta` of its next version. */
+export const pastStamps = stored =>
+  stored &&
+  [...(stored.meta?.past ?? []), stored.updatedAt].slice(-STAMPS_REMEMBERED);
 
 /**
  * How a write stands to the stored version of its record.
@@ -14,7 +20,7 @@ export const stampAfter = (stored, time) =>
  * - `reupload`: an unedited copy, sent back after the server was restored.
  * - `sawStored`: its phone wrote the stored version, or started from it.
  * - `unaware`: it is no repeat, and its phone never saw the stored version.
- * - `concurrent`: it is unaware, and more than an outdated reupload.
+ * - `concurrent`: it is unaware, and no reupload of a version already merged.
  * - `newer`: it wins under last write wins.
  * - `meta`: what the record must remember, whether the write wins or not.
  */
@@ -44,7 +50,7 @@ export function standingOf(write, stored, context) {
     reupload,
     sawStored,
     unaware,
-    concurrent: unaware && (!reupload || stamp > stored.updatedAt),
+    concurrent: unaware && !(reupload && stored.meta.past?.includes(stamp)),
     newer: !repeat && (!stored || follows || stamp > stored.updatedAt),
     meta: repeat
       ? stored.meta

@@ -1,19 +1,13 @@
-import { MINUTE_MS } from '@footround/domain/days';
 import {
-  NUMBERS_SKIPPED_ON_RESTORE,
+  skipAfterLosing,
   skipNumbers,
 } from '@footround/domain/invoices/numbers';
 import { newEpoch } from './cursor.js';
 
-// 120 numbers a day, which is more than a practice issues. So a later restore
-// of the same backup lands beyond the numbers used since the earlier one.
-const MS_PER_NUMBER = 12 * MINUTE_MS;
-
 /** How many numbers to skip, given how long ago the backup was in use. */
 export async function numbersToSkip({ db, now }) {
   const { at } = await db('sessions').max('renewedAt as at').first();
-  const age = Math.max(now() - (at ?? now()), 0);
-  return NUMBERS_SKIPPED_ON_RESTORE + Math.floor(age / MS_PER_NUMBER);
+  return skipAfterLosing(now() - (at ?? now()));
 }
 
 /** Each practice's next invoice number, by its id. */

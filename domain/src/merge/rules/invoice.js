@@ -42,13 +42,19 @@ function issue(invoice, practice, { set, context, write, claimNumber }) {
 }
 
 // Once issued, the only way on is to void.
-function mergeOntoIssued({ current, incoming, concurrent, report }) {
-  const { lines, discountMinor, totalMinor } = incoming;
+function mergeOntoIssued(merge) {
+  const { current, incoming, write, report } = merge;
+  const { lines, discountMinor, totalMinor, number } = incoming;
+  const contested = number ? merge.unaware : merge.concurrent;
   if (
-    concurrent &&
+    contested &&
     !(dequal(lines, current.lines) && totalMinor === current.totalMinor)
   ) {
     report('invoiceReplaced', { lines, discountMinor, totalMinor });
+  }
+  // One draft, issued by one phone before a restore and by another after it.
+  if (contested && write.data.numberConfirmed && number !== current.number) {
+    report('renumbered', { number });
   }
   if (incoming.status !== 'void' || current.status === 'void') {
     return current;

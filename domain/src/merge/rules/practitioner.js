@@ -1,7 +1,15 @@
 import { toInstant } from '../../days.js';
-import { skipNumbers } from '../../invoices/numbers.js';
+import { instant } from '../../fields.js';
+import { skipAfterLosing, skipNumbers } from '../../invoices/numbers.js';
 import { LIMITS } from '../../limits.js';
 import { RuleError } from '../../RuleError.js';
+
+// Synced before yet unknown here: the backup is older than the practice.
+function putBack(practice, write, { now }) {
+  const createdAt = instant.safeParse(write.data.createdAt).data ?? write.base;
+  const skip = skipAfterLosing(now - Date.parse(createdAt));
+  return { createdAt, ...skipNumbers(practice, skip) };
+}
 
 export function mergePractitioner({
   write,
@@ -25,8 +33,7 @@ export function mergePractitioner({
       ...incoming,
       authSubject: context.practitionerId,
       createdAt: toInstant(context.now),
-      // Synced before yet unknown here: the backup is older than the practice.
-      ...(write.base && skipNumbers(incoming)),
+      ...(write.base && putBack(incoming, write, context)),
     };
   }
   const winner = newer ? incoming : current;
