@@ -1,0 +1,131 @@
+// What a practitioner does, through the app's own actions. Each deed is handed
+// `pick(table, condition)` for a record to do it to, and a unique `mark` to write.
+import { DAY_MS, MINUTE_MS, toInstant } from '@footround/domain/days';
+import { newDraft } from '@footround/domain/invoices/drafting';
+import * as diary from '../../src/store/diary/actions.js';
+import * as invoices from '../../src/store/invoices/invoiceActions.js';
+import * as payments from '../../src/store/invoices/paymentActions.js';
+import { logHandover, markNotSent } from '../../src/store/messages/log.js';
+import * as notes from '../../src/store/notes/actions.js';
+import {
+  deletePatient,
+  savePatient,
+} from '../../src/store/patients/patients.js';
+import { savePractice } from '../../src/store/practice/practice.js';
+import { aPatient } from '../builders.js';
+
+const LISTED = ['patients', 'archived = 0'];
+const BOOKED = ['appointments', "status = 'booked'"];
+const STARTED = ['appointments', "status = 'in_progress'"];
+const STANDING = ['invoices', "status IN ('issued', 'paid')"];
+
+const slot = (tx, choice) =>
+  toInstant(
+    (Math.floor(tx.now() / DAY_MS) + 2) * DAY_MS + choice * 60 * MINUTE_MS,
+  );
+
+async function typeIntoNote(tx, { pick, mark }) {
+  const { id } = await pick(...STARTED);
+  const bases = (await tx.get('note', id)) ?? { subjective: '' };
+  const subjective = `${bases.subjective} ${mark}`;
+  const edits = { subjective, objective: 'O', assessment: 'A', plan: 'P' };
+  return notes.saveDraft(tx, { id, edits, bases });
+}
+
+async function draftFor(tx, visit, { mark, choice }) {
+  const lines = [{ description: mark, qty: 1, unitMinor: 3000 + choice }];
+  const stored = await tx.get('invoice', visit.invoiceId);
+  const practice = await tx.practice();
+  const patient = await tx.get('patient', visit.patientId);
+  return stored
+    ? { ...stored, lines }
+    : newDraft({ practice, patient, appointmentId: visit.id, lines });
+}
+
+export const DEEDS = {
+  editPractice: (tx, { mark }) => savePractice(tx, { bankAccountName: mark }),
+
+  addPatient: (tx, { mark }) =>
+    savePatient(
+      tx,
+      aPatient({ id: tx.newId(), lastName: mark, consentTreatment: true }),
+    ),
+  async addAlert(tx, { pick, mark }) {
+    const { id, alerts } = await pick(...LISTED);
+    await savePatient(tx, { id, alerts: [...alerts, mark] });
+  },
+  async editPatient(tx, { pick, mark }) {
+    await savePatient(tx, { id: (await pick(...LISTED)).id, gpName: mark });
+  },
+  deletePatient: async (tx, { pick }) =>
+    deletePatient(tx, (await pick(...LISTED)).id),
+
+  async book(tx, { pick, choice }) {
+    const { id: patientId } = await pick(...LISTED);
+    await diary.bookVisit(tx, { patientId, start: slot(tx, choice) });
+  },
+  async move(tx, { pick, choice }) {
+    const { id } = await pick(...BOOKED);
+    await diary.moveVisit(tx, { id, start: slot(tx, choice) });
+  },
+  async cancel(tx, { pick, mark }) {
+    const { id } = await pick(...BOOKED);
+    await diary.cancelVisit(tx, { id, reason: mark });
+  },
+  start: async (tx, { pick }) =>
+    diary.startVisit(tx, (await pick(...BOOKED)).id),
+  undoStart: async (tx, { pick }) =>
+    diary.backToBooked(tx, (await pick(...STARTED)).id),
+
+  writeNote: typeIntoNote,
+  lockNote: async (tx, how) =>
+    notes.lockNote(tx, (await typeIntoNote(tx, how)).id),
+  async addAddendum(tx, { pick, mark }) {
+    const { id: noteId } = await pick('notes', "status = 'locked'");
+    await notes.addAddendum(tx, { noteId, text: mark });
+  },
+
+  async draftInvoice(tx, { pick, ...how }) {
+    const visit = await pick('appointments');
+    await invoices.saveDraft(tx, await draftFor(tx, visit, how));
+  },
+  discardInvoice: async (tx, { pick }) =>
+    invoices.discardDraft(tx, (await pick('invoices', "status = 'draft'")).id),
+  async issue(tx, { pick, ...how }) {
+    const visit = await pick('appointments');
+    await invoices.issueInvoice(tx, await draftFor(tx, visit, how));
+  },
+  async issueDraft(tx, { pick }) {
+    await invoices.issueInvoice(tx, await pick('invoices', "status = 'draft'"));
+  },
+  async voidInvoice(tx, { pick, mark, choice }) {
+    const { id: invoiceId } = await pick(...STANDING);
+    const money = ['refund', 'mistake', 'moved'][choice % 3];
+    await invoices.voidInvoice(tx, { invoiceId, reason: mark, money });
+  },
+  async pay(tx, { pick, choice }) {
+    const { id: invoiceId, totalMinor } = await pick(...STANDING);
+    const amountMinor = choice % 3 ? totalMinor : 1000;
+    await payments.recordPayment(tx, {
+      invoiceId,
+      amountMinor,
+      tender: 'cash',
+    });
+  },
+  async reverse(tx, { pick, mark }) {
+    const { id, amountMinor } = await pick('payments', 'amountMinor > 0');
+    const refund = { paymentId: id, amountMinor, kind: 'refund', reason: mark };
+    await payments.reversePayment(tx, refund);
+  },
+
+  async message(tx, { pick, mark }) {
+    await logHandover(tx, {
+      id: tx.newId(),
+      patientId: (await pick(...LISTED)).id,
+      channel: 'sms',
+      body: mark,
+      sentAt: toInstant(tx.now()),
+    });
+  },
+  markNotSent: async (tx, { pick }) => markNotSent(tx, await pick('messages')),
+};
