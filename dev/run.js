@@ -34,6 +34,11 @@ async function portFor(part, usual) {
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
   process.once(signal, () => process.exit());
 }
+// A signal sent to npm alone ends the shell in between, and never gets here.
+if (process.env.npm_lifecycle_event) {
+  const shell = process.ppid;
+  setInterval(() => process.ppid === shell || process.exit(), 500).unref();
+}
 
 const data = await openLocalData({ fresh });
 

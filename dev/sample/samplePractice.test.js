@@ -1,4 +1,4 @@
-import { addDays, dayIn } from '@footround/domain/days';
+import { addDays, DAY_MS, dayIn } from '@footround/domain/days';
 import { findClash, holdsSlot } from '@footround/domain/diary/clashes';
 import { isOverdue } from '@footround/domain/invoices/balance';
 import { placeholdersIn } from '@footround/domain/messages/placeholders';
@@ -67,6 +67,14 @@ describe('on the real server', () => {
       practitionerId: account.practitionerId,
       needsSetup: false,
     });
+  });
+
+  test('it is still sent once the session token has run out', async () => {
+    const account = await server.signIn();
+    server.clock.advance(DAY_MS);
+    await addSample(account, { now: server.clock.now(), size: 'empty' });
+
+    expect((await server.signIn(account.email)).needsSetup).toBe(false);
   });
 
   test.each([
