@@ -17,7 +17,7 @@ export async function openInvoices({ seed, patient: fields, ...options } = {}) {
           'invoice',
           anInvoice({ patientId: patient.id, issuedAt: daysAgo(0), ...more }),
         );
-      return { patient, ...(await seed?.(tx, invoice)) };
+      return { patient, ...(await seed?.(tx, invoice, patient)) };
     },
   });
   await press('Invoices', 'tab');

@@ -46,6 +46,7 @@ export default function Tabs({ options, value, onChange, style }) {
                   variant="label"
                   color={selected ? 'primary' : 'secondary'}
                   center
+                  maxFontSizeMultiplier={1.4}
                 >
                   {option.label}
                 </Text>

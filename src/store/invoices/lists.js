@@ -42,29 +42,35 @@ async function pageOfInvoices(db, clause, params, limit) {
 }
 
 // "FH-0007", "fh7" and "7" are one number. Anything else is a patient.
-async function search(db, text) {
+async function search(db, text, limit) {
   const { prefix, seq } = splitInvoiceNumber(text);
+  const numbered = await pageOfInvoices(
+    db,
+    `WHERE seq = ? AND number LIKE ? ${NEWEST_FIRST}`,
+    [seq, `%${prefix.replace(/[^a-z\d]+/gi, '%')}%`],
+    limit,
+  );
+  if (numbered.invoices.length) {
+    return numbered;
+  }
   const patientIds = await matchingPatientIds(db, text, MOST_PATIENTS_SEARCHED);
-  const letters = prefix.replace(/[^a-z\d]+/gi, '%');
-  return [
-    `WHERE (seq = ? AND number LIKE ?) OR patientId IN ${LIST}
-     ORDER BY seq IS ? DESC, listedAt DESC, seq DESC`,
-    [seq, `%${letters}%`, JSON.stringify(patientIds), seq],
-  ];
+  return pageOfInvoices(
+    db,
+    `WHERE patientId IN ${LIST} ${NEWEST_FIRST}`,
+    [JSON.stringify(patientIds)],
+    limit,
+  );
 }
 
 /** A page of the invoices under a `filter`, or of all that match some `text`. */
 export const listedInvoices = defineQuery(
   LISTED,
   async (db, { filter, text = '', today, limit }) => {
-    const [clause, params] = text
-      ? await search(db, text.slice(0, LIMITS.line))
-      : [FILTERS[filter], filter === 'overdue' ? [today] : []];
-    return {
-      filter,
-      text,
-      ...(await pageOfInvoices(db, clause, params, limit)),
-    };
+    const params = filter === 'overdue' ? [today] : [];
+    const page = text
+      ? await search(db, text.slice(0, LIMITS.line).replace(/\s+/g, ' '), limit)
+      : await pageOfInvoices(db, FILTERS[filter], params, limit);
+    return { filter, text, ...page };
   },
 );
 

@@ -13,7 +13,7 @@ export default function AmountCard({ label, amountMinor, facts = [], aside }) {
           accessible
           role="group"
           aria-label={`${label}, ${amount}`}
-          style={styles.figure}
+          style={styles.fits}
         >
           <Text variant="overline" color="onPrimarySoft">
             {label}
@@ -26,7 +26,12 @@ export default function AmountCard({ label, amountMinor, facts = [], aside }) {
       </Row>
       <View style={styles.facts}>
         {facts.filter(Boolean).map(fact => (
-          <Text key={fact} variant="label" color="onPrimarySoft">
+          <Text
+            key={fact}
+            style={styles.fits}
+            variant="label"
+            color="onPrimarySoft"
+          >
             {fact}
           </Text>
         ))}
@@ -36,6 +41,6 @@ export default function AmountCard({ label, amountMinor, facts = [], aside }) {
 }
 
 const styles = StyleSheet.create({
-  figure: { maxWidth: '100%' },
+  fits: { maxWidth: '100%' },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
 });
