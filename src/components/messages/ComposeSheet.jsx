@@ -2,10 +2,11 @@ import { addressOf } from '@footround/domain/messages/recipients';
 import { TEMPLATES } from '@footround/domain/messages/templates';
 import { useState } from 'react';
 import { useQuery } from '../../hooks/useQuery.js';
+import { useToast } from '../../hooks/useToast.js';
 import { readyMessage } from '../../store/messages/readyMessages.js';
 import { messageTopics } from '../../store/messages/topics.js';
 import { dotted } from '../../utils/words.js';
-import { Button, ChoiceChips, Loaded, Notice, Sheet } from '../common/index.js';
+import { Button, ChoiceChips, Loaded, Sheet } from '../common/index.js';
 import { addressLine, CHANNELS } from './channels.js';
 import DeliveryChoices from './DeliveryChoices.jsx';
 import MessageTextField from './MessageTextField.jsx';
@@ -41,8 +42,12 @@ export default function ComposeSheet({ about: opened, close }) {
   const [chosen, setChosen] = useState({});
   // By topic, so that looking at another loses no typing.
   const [edits, setEdits] = useState({});
-  const [failure, setFailure] = useState(null);
-  const send = useSendMessage({ onError: setFailure });
+  const [textProblem, setTextProblem] = useState();
+  const toast = useToast();
+  const send = useSendMessage({
+    onError: ({ code, message }) =>
+      code === 'text' ? setTextProblem(message) : toast.error(message),
+  });
 
   const topics = useTopics(opened);
   const topic = topics?.find(each => keyOf(each) === chosen.key) ?? topics?.[0];
@@ -61,12 +66,12 @@ export default function ComposeSheet({ about: opened, close }) {
 
   function choose(choice) {
     setChosen({ ...chosen, ...choice });
-    setFailure(null);
+    setTextProblem(undefined);
   }
 
   function edit(text) {
     setEdits({ ...edits, [key]: text === ready.body ? undefined : text });
-    setFailure(null);
+    setTextProblem(undefined);
   }
 
   async function sendAndClose() {
@@ -84,18 +89,13 @@ export default function ComposeSheet({ about: opened, close }) {
       dirty={Object.values(edits).some(Boolean)}
       footer={
         ready && (
-          <>
-            {failure && failure.code !== 'text' && (
-              <Notice tone="danger" body={failure.message} />
-            )}
-            <Button
-              label={CHANNELS[channel].action}
-              icon="send"
-              busy={send.busy}
-              disabled={Boolean(ready.blocked || query.error)}
-              onPress={sendAndClose}
-            />
-          </>
+          <Button
+            label={CHANNELS[channel].action}
+            icon="send"
+            busy={send.busy}
+            disabled={Boolean(ready.blocked || query.error)}
+            onPress={sendAndClose}
+          />
         )
       }
     >
@@ -129,7 +129,7 @@ export default function ComposeSheet({ about: opened, close }) {
               value={edits[key] ?? ready.body}
               original={ready.body}
               channel={channel}
-              error={failure?.code === 'text' ? failure.message : undefined}
+              error={textProblem}
               onChange={edit}
             />
             <DeliveryChoices

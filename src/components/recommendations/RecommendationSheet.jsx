@@ -59,7 +59,7 @@ export default function RecommendationSheet({
             variant={ready?.blocked ? 'main' : 'secondary'}
             fill
             disabled={save.busy}
-            onPress={saveThen(() => toast.success('Recommendation saved'))}
+            onPress={saveThen(() => toast.success('Saved'))}
           />
           <Button
             label="Save and share"

@@ -66,7 +66,7 @@ export default function ThreadScreen({ navigation, route }) {
   return (
     <Screen
       title={patient ? fullName(patient) : 'Messages'}
-      subtitle="Replies arrive in your phone’s own apps"
+      subtitle="Replies don’t show here"
       scroll={!messages?.length}
       actions={
         patient && (

@@ -43,7 +43,11 @@ export default function ThreadRow({
         <Avatar name={name} />
         <Column gap="xs" fill>
           <Row gap="xs" align="baseline" wrap>
-            <Text variant="strong" style={[styles.name, { flexBasis }]}>
+            <Text
+              variant="strong"
+              numberOfLines={2}
+              style={[styles.name, { flexBasis }]}
+            >
               {name}
             </Text>
             {latest && (
