@@ -31,8 +31,9 @@ test('the week shows every day’s visits, a day off’s among them', async () =
   expect(screen.getByLabelText(/^Harold Pugh, Sun/)).toBeVisible();
 });
 
-test('only today has the line for now', async () => {
+test('an empty day says what to do, and only today has the line for now', async () => {
   await renderDiary();
+  expect(screen.getByText(/Tap a time to book/)).toBeVisible();
   expect(screen.queryByTestId('now-line')).toBeNull();
   await press('Go to today');
   expect(screen.getByRole('tab', { name: dayTab(today()) })).toBeSelected();

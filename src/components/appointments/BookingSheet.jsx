@@ -106,6 +106,7 @@ export default function BookingSheet({ visit, close, ...given }) {
         control={control}
         name="address"
         label="Visit address"
+        placeholder="The patient’s home"
         kind="name"
         multiline
       />

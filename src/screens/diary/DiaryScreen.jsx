@@ -11,10 +11,13 @@ import { formatDay, formatMonth } from '../../utils/dates.js';
 import DayStrip from './components/DayStrip.jsx';
 import DiaryActions from './components/DiaryActions.jsx';
 import DiaryControls from './components/DiaryControls.jsx';
+import EmptyHint from './components/EmptyHint.jsx';
 import Swipeable from './components/Swipeable.jsx';
 import TimeGrid from './components/TimeGrid.jsx';
 import { useDiaryWeek } from './components/useDiaryWeek.js';
 import { VIEWS } from './components/views.js';
+
+const hasEntries = ({ visits, timeOff }) => visits.length + timeOff.length > 0;
 
 export default function DiaryScreen({ route, navigation }) {
   const today = useToday();
@@ -29,8 +32,7 @@ export default function DiaryScreen({ route, navigation }) {
     navigation.setParams({ day: chosen === today ? undefined : chosen });
 
   // An empty day off gives its width to the rest of the week.
-  const isInWeek = each =>
-    each.day === day || each.work || each.visits.length || each.timeOff.length;
+  const isInWeek = each => each.day === day || each.work || hasEntries(each);
   const columns = week.filter(
     view.isWeek ? isInWeek : each => each.day === day,
   );
@@ -71,7 +73,11 @@ export default function DiaryScreen({ route, navigation }) {
           />
         </>
       }
-      floating={<FloatingButton label="New appointment" onPress={book} />}
+      floating={
+        !query.error && (
+          <FloatingButton label="New appointment" onPress={book} />
+        )
+      }
     >
       {query.error ? (
         <Loaded query={query} />
@@ -83,6 +89,7 @@ export default function DiaryScreen({ route, navigation }) {
             columns={columns}
             loaded={Boolean(query.data)}
           />
+          {query.data && !columns.some(hasEntries) && <EmptyHint />}
         </Swipeable>
       )}
     </Screen>

@@ -80,7 +80,17 @@ export default function VisitSummary({ visit }) {
             ? undefined
             : () => navigation.navigate('Patient', { patientId: patient.id })
         }
-      />
+      >
+        {patient.alerts.length > 0 && (
+          <Row style={styles.alerts}>
+            <Chip
+              tone="warning"
+              icon="alert"
+              label={countOf(patient.alerts.length, 'medical alert')}
+            />
+          </Row>
+        )}
+      </ListRow>
       <Divider />
       <Column style={styles.part}>
         <Fact icon="map-marker-outline" label="Address" text={visit.address} />
@@ -98,5 +108,6 @@ export default function VisitSummary({ visit }) {
 
 const styles = StyleSheet.create({
   part: { padding: space.lg },
+  alerts: { marginTop: space.xs },
   icon: { marginTop: space.sm },
 });

@@ -17,7 +17,7 @@ import DayColumn from './DayColumn.jsx';
 import { GRID_TEXT_SCALE, HOURS_WIDTH, USUAL_START } from './views.js';
 
 const HOURS = Array.from({ length: 23 }, (_, index) => (index + 1) * 60);
-const LEAD_MINUTES = 30;
+const LEAD_MINUTES = 40;
 
 /** Where the grid opens: at the start of work, or near now partway through today. */
 function openingMinute(columns) {
