@@ -12,12 +12,16 @@ import {
 import Addenda from './Addenda.jsx';
 import FootHistoryTable, { HistoryKey } from './FootHistoryTable.jsx';
 
-const ROOM_FOR_FOUR = 375;
+// Each visit shown needs this much of the screen, at the usual text size.
+const WIDTH_PER_VISIT = 93;
+const FEWEST_VISITS = 2;
+const MOST_VISITS = 4;
 
 /** Each foot across a few of these `notes` at a time, the newest first. */
 export default function FootHistory({ notes, onReadMore }) {
   const { width, fontScale } = useWindowDimensions();
-  const columns = width / fontScale < ROOM_FOR_FOUR ? 3 : 4;
+  const fitting = Math.floor(width / fontScale / WIDTH_PER_VISIT);
+  const columns = Math.min(Math.max(fitting, FEWEST_VISITS), MOST_VISITS);
   const [wanted, setWanted] = useState(0);
   const from = Math.max(Math.min(wanted, notes.length - columns), 0);
   const shown = notes.slice(from, from + columns);

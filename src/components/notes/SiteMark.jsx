@@ -7,6 +7,7 @@ import { findingsOf } from '@footround/domain/notes/findings';
 import { NAILS } from '@footround/domain/notes/sites';
 import { Circle, G, Path, Text } from 'react-native-svg';
 import { colors, fonts } from '../../styles/theme.js';
+import { WIDTH } from './footShape.js';
 
 export const WEIGHT_INKS = {
   normal: colors.good,
@@ -31,10 +32,11 @@ const foundAt = (site, foot, checks) =>
       .map(({ term }) => ({ key: check.key, weight: weightOf(check, term) })),
   );
 
-function Lettering({ ink, y = 4, children }) {
+function Lettering({ ink, x = 0, children }) {
   return (
     <Text
-      y={y}
+      x={x}
+      y={4}
       fill={ink}
       fontFamily={fonts.extraBold}
       fontSize={12}
@@ -114,7 +116,7 @@ export default function SiteMark({ point, foot, copied, large }) {
         />
       )}
       {large && label && (
-        <Lettering ink={colors.secondary} y={25}>
+        <Lettering ink={colors.secondary} x={x < WIDTH / 2 ? -22 : 22}>
           {label}
         </Lettering>
       )}

@@ -9,7 +9,7 @@ import {
 } from '@footround/domain/notes/sites';
 
 export const WIDTH = 226;
-export const HEIGHT = 446;
+export const HEIGHT = 452;
 
 // From the bunion joint, round each toe, to the little toe's joint.
 const FOREFOOT = `M 25 190 C 16 168 18 145 25 127 C 28 119 31 112 31 104
@@ -57,9 +57,9 @@ export const VIEWS = {
       { site: '1st MTP joint', x: 39, y: 158 },
       { site: '5th MTP joint', x: 189, y: 180 },
       { site: 'Dorsum', x: 139, y: 214 },
-      { site: 'Ankle', x: 120, y: 402 },
-      { site: 'Dorsalis pedis', x: 98, y: 282, label: 'DP' },
-      { site: 'Posterior tibial', x: 50, y: 402, label: 'PT' },
+      { site: 'Ankle', x: 124, y: 398 },
+      { site: 'Dorsalis pedis', x: 94, y: 288, label: 'DP' },
+      { site: 'Posterior tibial', x: 68, y: 410, label: 'PT' },
     ],
   },
   sole: {

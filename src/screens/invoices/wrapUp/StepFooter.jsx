@@ -1,20 +1,13 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Row } from '../../../components/common/index.js';
-
-const DOUBLE_TAP_MS = 400;
+import { useAfterDoubleTap } from '../../../hooks/useAfterDoubleTap.js';
 
 /**
  * A step's `main` button, under its `others`. Every step's main button is in
  * the same place, so each waits out the second half of a double tap.
  */
 export default function StepFooter({ main, others = [] }) {
-  const [ready, setReady] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setReady(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
+  const ready = useAfterDoubleTap();
   return (
     <>
       {others.length > 0 && (

@@ -1,3 +1,4 @@
+import { OBSERVATIONS } from '@footround/domain/notes/checklist';
 import { useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import {
@@ -12,12 +13,17 @@ import {
   VIEWS,
   WIDTH,
 } from '../../../components/notes/footShape.js';
+import { MARK_LETTERS } from '../../../components/notes/SiteMark.jsx';
 import { useSheets } from '../../../hooks/useSheets.js';
 import { colors, radius, space } from '../../../styles/theme.js';
 import { useDraftField, useFoot } from '../useDraft.js';
 import SiteSheet from './SiteSheet.jsx';
 
 const SITES_OFFERED = 4;
+
+const MARK_KEY = OBSERVATIONS.map(
+  ({ key }) => `${MARK_LETTERS[key]}\u00a0${key}`,
+).join(', ');
 
 /**
  * The large diagram. A toe is narrower than a gloved finger, so a tap anywhere
@@ -40,21 +46,26 @@ export default function FootMap({ session, side, firstView }) {
   }
 
   return (
-    <Row gap="sm" align="stretch" style={styles.panel}>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        testID="foot-map"
-        style={styles.map}
-        onLayout={({ nativeEvent }) =>
-          setScale(nativeEvent.layout.width / WIDTH)
-        }
-        onPress={openSite}
-      >
-        <FootDrawing {...{ side, view, foot, copied }} large />
-      </Pressable>
-      <Column gap="sm" style={styles.aside}>
-        <Column gap="sm" role="radiogroup" aria-label="View of the foot">
+    <Column gap="xs">
+      <Row gap="sm" align="flex-start" style={styles.panel}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          testID="foot-map"
+          style={styles.map}
+          onLayout={({ nativeEvent }) =>
+            setScale(nativeEvent.layout.width / WIDTH)
+          }
+          onPress={openSite}
+        >
+          <FootDrawing {...{ side, view, foot, copied }} large />
+        </Pressable>
+        <Column
+          gap="sm"
+          role="radiogroup"
+          aria-label="View of the foot"
+          style={styles.aside}
+        >
           {Object.entries(VIEWS).map(([each, { title }]) => (
             <Tappable
               key={each}
@@ -76,17 +87,11 @@ export default function FootMap({ session, side, firstView }) {
             </Tappable>
           ))}
         </Column>
-        <Text
-          aria-hidden
-          variant="caption"
-          color="secondary"
-          center
-          maxFontSizeMultiplier={1.3}
-        >
-          Tap a site to mark it
-        </Text>
-      </Column>
-    </Row>
+      </Row>
+      <Text aria-hidden variant="small" color="secondary" center>
+        Tap a site to mark it. {MARK_KEY}
+      </Text>
+    </Column>
   );
 }
 
@@ -94,11 +99,12 @@ const styles = StyleSheet.create({
   panel: {
     justifyContent: 'space-around',
     padding: space.sm,
+    paddingBottom: 0,
     borderRadius: radius.card,
     backgroundColor: colors.primaryTint,
   },
   map: { flex: 1, maxWidth: 250 },
-  aside: { width: 60, justifyContent: 'flex-end' },
+  aside: { width: 60 },
   view: {
     gap: space.xs,
     padding: space.sm,

@@ -15,7 +15,10 @@ import FootMap from './FootMap.jsx';
 import ObservationField from './ObservationField.jsx';
 import TestField from './TestField.jsx';
 
-const SIDES = FEET.map(({ side, title }) => ({ value: side, label: title }));
+const SIDES = FEET.map(({ side, title }) => ({
+  value: side,
+  label: title.split(' ')[0],
+}));
 
 function OtherField({ session, side }) {
   const [foot, change] = useFoot(session, side);
