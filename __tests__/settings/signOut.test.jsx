@@ -60,7 +60,7 @@ test('an autosaved draft that cannot be queued counts as unsent work', async () 
   await expectClearedPhone(app);
 });
 
-test('cancelling during a slow sync calls the sign-out off', async () => {
+test('closing the sheet during a slow sync calls the sign-out off', async () => {
   const app = await withUnsentPatient();
   let finishSync;
   jest.spyOn(app.runtime.backend, 'pull').mockImplementationOnce(
@@ -70,7 +70,7 @@ test('cancelling during a slow sync calls the sign-out off', async () => {
       }),
   );
   await signOut();
-  await press('Cancel');
+  await press('Close');
   finishSync();
   await app.sync();
   expect(app.account.all('patient')).toHaveLength(1);

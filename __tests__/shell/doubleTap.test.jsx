@@ -9,6 +9,6 @@ test('a double tap opens one sheet', async () => {
     fireEvent.press(row);
     fireEvent.press(row);
   });
-  await press('Cancel');
+  await press('Close');
   expect(screen.queryByText('Sign out of this phone?')).toBeNull();
 });

@@ -1,4 +1,5 @@
 import { openConflictCount } from '../store/practice/conflicts.js';
+import { countOf } from '../utils/words.js';
 import { useQuery } from './useQuery.js';
 import { useSyncStatus } from './useSession.js';
 
@@ -7,3 +8,6 @@ export function useAttentionCount() {
   const refused = useSyncStatus(sync => sync.queue.refused);
   return refused + (useQuery(openConflictCount).data ?? 0);
 }
+
+export const needALook = count =>
+  `${countOf(count, 'change needs', 'changes need')} a look`;

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   SafeAreaInsetsContext,
@@ -12,23 +12,36 @@ import {
   Row,
   Text,
 } from '../components/common/index.js';
-import { useAttentionCount } from '../hooks/useAttentionCount.js';
+import { needALook, useAttentionCount } from '../hooks/useAttentionCount.js';
 import { useRuntime } from '../hooks/useRuntime.js';
 import { useSyncStatus } from '../hooks/useSession.js';
 import { layout, space, tones } from '../styles/theme.js';
-import { countOf } from '../utils/words.js';
+
+function useIsShowing(navigation, name) {
+  const [showing, setShowing] = useState(false);
+  useEffect(
+    () =>
+      navigation.addListener('state', () =>
+        setShowing(navigation.getCurrentRoute()?.name === name),
+      ),
+    [navigation, name],
+  );
+  return showing;
+}
 
 function useBanner() {
   const navigation = useNavigation();
+  const reviewing = useIsShowing(navigation, 'SyncStatus');
   const { syncNow } = useRuntime();
   const online = useSyncStatus(sync => sync.online);
   const paused = useSyncStatus(sync => sync.phase === 'paused');
   const progress = useSyncStatus(sync => sync.progress);
   const toLookAt = useAttentionCount();
-  const review = toLookAt > 0 && {
-    label: 'Review',
-    onPress: () => navigation.navigate('SyncStatus'),
-  };
+  const review = toLookAt > 0 &&
+    !reviewing && {
+      label: 'Review',
+      onPress: () => navigation.navigate('SyncStatus'),
+    };
 
   if (!online) {
     return {
@@ -50,7 +63,7 @@ function useBanner() {
     return {
       tone: 'warning',
       icon: 'alert-outline',
-      text: `${countOf(toLookAt, 'change needs', 'changes need')} a look`,
+      text: needALook(toLookAt),
       action: review,
     };
   }

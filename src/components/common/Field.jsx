@@ -99,5 +99,10 @@ const styles = StyleSheet.create({
     borderColor: colors.danger,
     boxShadow: `0 0 0 3px ${colors.dangerTint}`,
   },
-  fixed: { borderColor: colors.border, backgroundColor: colors.inset },
+  // Its value must stay readable, so it is greyed but not faded.
+  fixed: {
+    opacity: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.inset,
+  },
 });

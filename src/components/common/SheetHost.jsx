@@ -2,12 +2,11 @@ import { NavigationContext } from '@react-navigation/native';
 import { memo, useCallback, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { SheetsContext } from '../../hooks/useSheets.js';
+import { DOUBLE_TAP_MS } from '../../styles/theme.js';
 import ConfirmSheet from './ConfirmSheet.jsx';
 import Covered from './Covered.jsx';
 import CrashBoundary from './CrashBoundary.jsx';
 import Sheet, { CloseSheetContext } from './Sheet.jsx';
-
-const DOUBLE_TAP_MS = 500;
 
 const OpenSheet = memo(({ sheet: { Component, props, navigation, close } }) => (
   <NavigationContext value={navigation}>

@@ -14,9 +14,9 @@ export default function Tappable({
       disabled={disabled}
       style={({ pressed }) => [
         styles.target,
+        disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
       ]}
       {...props}
     />

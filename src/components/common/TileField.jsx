@@ -30,7 +30,7 @@ export default function TileField({
         >
           {text || placeholder}
         </Text>
-        {!icon && <Icon name="chevron-down" />}
+        {!icon && <Icon name={disabled ? 'lock-outline' : 'chevron-down'} />}
       </Tappable>
     </Field>
   );

@@ -28,18 +28,23 @@ export default function SignOutSheet({ close }) {
   });
   const signOutAnyway = useTask(runtime.signOut);
 
+  // Staying takes the place of the first button, so a second tap loses nothing.
   return unsent.length ? (
     <Sheet
       title="Some work has not synced"
       footer={
         <>
-          <Button label="Stay signed in" onPress={close} />
           <Button
             label="Sign out and lose it"
             variant="danger"
             compact
             busy={signOutAnyway.busy}
             onPress={signOutAnyway.run}
+          />
+          <Button
+            label="Stay signed in"
+            disabled={signOutAnyway.busy}
+            onPress={close}
           />
         </>
       }
@@ -54,14 +59,11 @@ export default function SignOutSheet({ close }) {
     <Sheet
       title="Sign out of this phone?"
       footer={
-        <>
-          <Button
-            label="Sync and sign out"
-            busy={signOut.busy}
-            onPress={signOut.run}
-          />
-          <Button label="Cancel" variant="quiet" onPress={close} />
-        </>
+        <Button
+          label="Sync and sign out"
+          busy={signOut.busy}
+          onPress={signOut.run}
+        />
       }
     >
       <Text color="secondary">

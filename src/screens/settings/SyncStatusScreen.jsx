@@ -13,7 +13,7 @@ import { useSyncStatus } from '../../hooks/useSession.js';
 import { useTask } from '../../hooks/useTask.js';
 import { syncReport } from '../../store/practice/syncReport.js';
 import { countRecords } from '../../utils/recordNames.js';
-import ConflictCard from './components/ConflictCard.jsx';
+import Conflicts from './components/Conflicts.jsx';
 import RefusalCard from './components/RefusalCard.jsx';
 import SyncSummary from './components/SyncSummary.jsx';
 
@@ -43,12 +43,7 @@ export default function SyncStatusScreen() {
           const shown = conflicts.length + refused.length;
           return (
             <>
-              {conflicts.length > 0 && (
-                <SectionTitle title="Changed on two devices" />
-              )}
-              {conflicts.map(conflict => (
-                <ConflictCard key={conflict.id} {...{ conflict, catalogue }} />
-              ))}
+              <Conflicts {...{ conflicts, catalogue }} />
               {refused.length > 0 && (
                 <SectionTitle title="Refused by the server" />
               )}

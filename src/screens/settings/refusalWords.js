@@ -41,14 +41,14 @@ export function describeRefusal(
   { type, data, patient, reason, onServer },
   currency,
 ) {
-  const name = recordName(type);
+  const name = data?.reversesId ? 'refund or reversal' : recordName(type);
   const deleting = !data || (type === 'patient' && data.archived);
   return {
     title: deleting ? `Deleted ${name}` : capitalised(name),
     subject: dotted(
       patient && fullName(patient),
       data?.name ?? data?.number,
-      data?.amountMinor && formatMoney(data.amountMinor, currency),
+      data?.amountMinor && formatMoney(Math.abs(data.amountMinor), currency),
       data?.start && formatDateTime(data.start),
     ),
     reason: inPlainWords(reason),

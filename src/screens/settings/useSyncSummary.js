@@ -1,4 +1,4 @@
-import { useAttentionCount } from '../../hooks/useAttentionCount.js';
+import { needALook, useAttentionCount } from '../../hooks/useAttentionCount.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useSyncStatus } from '../../hooks/useSession.js';
 import { formatRelativeDay, formatTime } from '../../utils/dates.js';
@@ -27,7 +27,7 @@ function standingOf({ online, phase, failure, queue, progress }, toLookAt) {
     return {
       tone: 'warning',
       icon: 'alert-outline',
-      title: `${countOf(toLookAt, 'thing')} to look at`,
+      title: needALook(toLookAt),
     };
   }
   if (queue.waiting) {

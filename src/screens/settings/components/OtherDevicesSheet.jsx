@@ -47,6 +47,7 @@ export default function OtherDevicesSheet({ close }) {
           tone="danger"
           title="They are still signed in"
           body={failure.message}
+          inSight
         />
       )}
     </Sheet>
