@@ -31,7 +31,7 @@ function openingMinute(columns) {
     columns.length === 1 &&
     columns[0].day === localDay(Date.now()) &&
     blocks.some(block => block.to > now);
-  return Math.max(first, underWay ? now - 60 : 0) - LEAD_MINUTES;
+  return Math.max(first, underWay ? now - 30 : 0) - LEAD_MINUTES;
 }
 
 /** The hours of the day down the side, and a column for each laid-out day. */
