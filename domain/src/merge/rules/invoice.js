@@ -52,8 +52,9 @@ function mergeOntoIssued(merge) {
   ) {
     report('invoiceReplaced', { lines, discountMinor, totalMinor });
   }
-  // One draft, issued by one phone before a restore and by another after it.
-  if (contested && write.data.numberConfirmed && number !== current.number) {
+  // After a restore, a phone that never heard of the confirmation came first.
+  const wasConfirmed = write.data.numberConfirmed && !merge.repeat;
+  if (wasConfirmed && number !== current.number) {
     report('renumbered', { number });
   }
   if (incoming.status !== 'void' || current.status === 'void') {
