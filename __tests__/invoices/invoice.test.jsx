@@ -22,7 +22,10 @@ describe('payments', () => {
     const app = await openInvoice();
     await press('Record a payment');
     await fill('Amount', '20');
-    const button = screen.getByRole('button', { name: 'Record £20 cash' });
+    const button = await screen.findByRole('button', {
+      name: 'Record £20 cash',
+      disabled: false,
+    });
     fireEvent.press(button);
     fireEvent.press(button);
     await settle();

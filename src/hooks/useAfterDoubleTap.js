@@ -3,14 +3,19 @@ import { useEffect, useState } from 'react';
 const DOUBLE_TAP_MS = 400;
 
 /**
- * False for a moment after mounting. A button that appears where another was
- * just tapped stays disabled until then.
+ * False for a moment after something is `shown`. It guards a weighty button
+ * that appears just where the last one was tapped.
  */
-export function useAfterDoubleTap() {
-  const [passed, setPassed] = useState(false);
+export function useAfterDoubleTap(shown = true) {
+  const [past, setPast] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setPassed(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return passed;
+    if (shown) {
+      const timer = setTimeout(() => setPast(true), DOUBLE_TAP_MS);
+      return () => {
+        clearTimeout(timer);
+        setPast(false);
+      };
+    }
+  }, [shown]);
+  return past;
 }

@@ -2,6 +2,7 @@ import { balanceOf, isUnpaid } from '@footround/domain/invoices/balance';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { useCramped } from '../../hooks/useCramped.js';
 import { useMoney } from '../../hooks/useMoney.js';
 import { space } from '../../styles/theme.js';
 import { formatDate } from '../../utils/dates.js';
@@ -28,6 +29,7 @@ function describeWhen(invoice, today) {
 /** An invoice in a list, under its patient's name unless it is `byNumber`. */
 function InvoiceRow({ invoice, today, byNumber }) {
   const navigation = useNavigation();
+  const cramped = useCramped();
   const money = useMoney();
   const { label, tone, icon } =
     balanceOf(invoice) < 0 ? lookOf('owedBack') : statusOf(invoice, today);
@@ -51,7 +53,7 @@ function InvoiceRow({ invoice, today, byNumber }) {
       style={styles.card}
     >
       <Row align="flex-start">
-        <IconBox icon={icon} tone={tone} />
+        {!cramped && <IconBox icon={icon} tone={tone} />}
         <Column gap="xs" fill>
           <MoneyLine label={title} amount={amount} variant="strong" />
           <MoneyLine label={detail} variant="small" color="secondary">

@@ -6,6 +6,7 @@ import {
   Text,
 } from '../../../components/common/index.js';
 import MoneyLine from '../../../components/invoices/MoneyLine.jsx';
+import { useCramped } from '../../../hooks/useCramped.js';
 import { useMoney } from '../../../hooks/useMoney.js';
 import { layout, space } from '../../../styles/theme.js';
 
@@ -20,10 +21,11 @@ export default function AmountRow({
   children,
 }) {
   const amount = useMoney().format(amountMinor);
+  const cramped = useCramped();
   const Frame = onPress ? Tappable : View;
   return (
     <Frame onPress={onPress} style={styles.row}>
-      {icon && <IconBox icon={icon} tone={tone} />}
+      {icon && !cramped && <IconBox icon={icon} tone={tone} />}
       <View style={[layout.fill, styles.centred]}>
         <MoneyLine label={title} amount={amount} variant="strong" />
         {detail ? (

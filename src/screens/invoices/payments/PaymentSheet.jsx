@@ -15,6 +15,7 @@ import {
 import { useAction } from '../../../hooks/useAction.js';
 import { useMoney } from '../../../hooks/useMoney.js';
 import { useToday } from '../../../hooks/useNow.js';
+import { useAfterDoubleTap } from '../../../hooks/useAfterDoubleTap.js';
 import { useRuntime } from '../../../hooks/useRuntime.js';
 import { useZodForm } from '../../../hooks/useZodForm.js';
 import { takePayment } from '../../../store/invoices/invoiceActions.js';
@@ -41,6 +42,7 @@ export default function PaymentSheet({
   const { haptics } = useRuntime().device;
   // One id for the sheet's life, so that a second tap is the same payment.
   const [id] = useState(() => uuid());
+  const ready = useAfterDoubleTap();
   const take = useAction(takePayment);
   const { control, handleSubmit, watch, formState } = useZodForm(schema, {
     amountMinor: dueMinor,
@@ -71,6 +73,7 @@ export default function PaymentSheet({
               : 'Record'
           }
           busy={take.busy}
+          disabled={!ready}
           onPress={record}
         />
       }

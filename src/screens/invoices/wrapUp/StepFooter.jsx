@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Button, Row } from '../../../components/common/index.js';
 import { useAfterDoubleTap } from '../../../hooks/useAfterDoubleTap.js';
@@ -7,7 +8,7 @@ import { useAfterDoubleTap } from '../../../hooks/useAfterDoubleTap.js';
  * the same place, so each waits out the second half of a double tap.
  */
 export default function StepFooter({ main, others = [] }) {
-  const ready = useAfterDoubleTap();
+  const ready = useAfterDoubleTap(useIsFocused());
   return (
     <>
       {others.length > 0 && (
