@@ -74,7 +74,11 @@ export default function TabBar({ state, navigation, insets }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', backgroundColor: colors.navy },
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: space.xs,
+    backgroundColor: colors.navy,
+  },
   hidden: { display: 'none' },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
   pill: {

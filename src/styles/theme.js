@@ -108,9 +108,6 @@ export const radius = {
 /** The least height and width of anything that can be tapped. */
 export const TARGET = 48;
 
-/** A second tap within this time is taken for a slip of the thumb. */
-export const DOUBLE_TAP_MS = 500;
-
 export const shadows = {
   card: { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.04)' },
   raised: { boxShadow: '0 4px 12px rgba(0, 0, 0, 0.1)' },

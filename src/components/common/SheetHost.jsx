@@ -1,8 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
 import { memo, useCallback, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { DOUBLE_TAP_MS } from '../../hooks/useAfterDoubleTap.js';
 import { SheetsContext } from '../../hooks/useSheets.js';
-import { DOUBLE_TAP_MS } from '../../styles/theme.js';
 import ConfirmSheet from './ConfirmSheet.jsx';
 import Covered from './Covered.jsx';
 import CrashBoundary from './CrashBoundary.jsx';

@@ -1,4 +1,5 @@
-import { layout } from '../../styles/theme.js';
+import { StyleSheet } from 'react-native';
+import { space } from '../../styles/theme.js';
 import Field, { inputBox } from './Field.jsx';
 import Icon from './Icon.jsx';
 import Tappable from './Tappable.jsx';
@@ -26,7 +27,7 @@ export default function TileField({
         <Text
           variant={text ? 'strong' : 'body'}
           color={text ? 'text' : 'muted'}
-          style={layout.fill}
+          style={styles.text}
         >
           {text || placeholder}
         </Text>
@@ -35,3 +36,7 @@ export default function TileField({
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  text: { flex: 1, paddingVertical: space.sm },
+});

@@ -43,7 +43,7 @@ export default function SyncStatusScreen() {
           const shown = conflicts.length + refused.length;
           return (
             <>
-              <Conflicts {...{ conflicts, catalogue }} />
+              <Conflicts key={conflicts.length} {...{ conflicts, catalogue }} />
               {refused.length > 0 && (
                 <SectionTitle title="Refused by the server" />
               )}

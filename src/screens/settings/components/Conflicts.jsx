@@ -1,7 +1,7 @@
 import { fullName } from '@footround/domain/records/patient';
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
 import { SectionTitle, Text } from '../../../components/common/index.js';
+import { useAfterDoubleTap } from '../../../hooks/useAfterDoubleTap.js';
 import { useMoney } from '../../../hooks/useMoney.js';
 import { useRuntime } from '../../../hooks/useRuntime.js';
 import { useTask } from '../../../hooks/useTask.js';
@@ -9,23 +9,19 @@ import {
   resolveConflict,
   restoreToPatient,
 } from '../../../store/practice/conflicts.js';
-import { DOUBLE_TAP_MS } from '../../../styles/theme.js';
 import { describeConflict } from '../conflictWords.js';
 import ProblemCard from './ProblemCard.jsx';
 
+/**
+ * Key it by the number of conflicts. As one is settled the next moves up under
+ * the thumb, and a double tap must not answer that too.
+ */
 export default function Conflicts({ conflicts, catalogue }) {
   const navigation = useNavigation();
   const runtime = useRuntime();
   const { currency } = useMoney();
-  const settledAt = useRef(0);
-
-  // The next card moves up under the thumb, and a double tap must not answer it.
-  const settle = useTask(async (action, id) => {
-    if (Math.abs(Date.now() - settledAt.current) > DOUBLE_TAP_MS) {
-      await runtime.store.act(action, id);
-      settledAt.current = Date.now();
-    }
-  });
+  const disabled = !useAfterDoubleTap();
+  const settle = useTask((action, id) => runtime.store.act(action, id));
 
   function toCard(conflict) {
     const { id, patient } = conflict;
@@ -42,10 +38,12 @@ export default function Conflicts({ conflicts, catalogue }) {
         actions={[
           restore && {
             label: restore,
+            disabled,
             onPress: () => settle.run(restoreToPatient, id),
           },
           dismiss && {
             label: dismiss,
+            disabled,
             onPress: () => settle.run(resolveConflict, id),
           },
           {
