@@ -20,7 +20,7 @@ export default function FirstDownloadScreen() {
       title="Welcome back"
       subtitle={account.email}
       actions={<SignOutButton />}
-      footer={paused && <Button label="Retry" onPress={syncNow} />}
+      footer={online && failure && <Button label="Retry" onPress={syncNow} />}
     >
       {!online && (
         <EmptyState

@@ -51,7 +51,7 @@ export default function TreatmentSheet({ treatment, close }) {
         id: treatment?.id,
       });
       if (ok) {
-        toast.success(`${values.name} ${done}`);
+        toast.success(`Treatment ${done}`);
         close();
       }
     });
