@@ -55,7 +55,7 @@ export default function DiaryScreen({ route, navigation }) {
       subtitle={
         view.isWeek ? formatMonth(day) : `${formatDay(day)} ${day.slice(0, 4)}`
       }
-      scroll={false}
+      scroll={Boolean(query.error)}
       actions={<DiaryActions day={day} onShow={show} />}
       pinned={
         <>
