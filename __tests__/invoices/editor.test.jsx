@@ -4,7 +4,8 @@ import {
   openInvoices,
   startNewInvoice,
 } from '../../test/invoiceScreens.js';
-import { fill, press } from '../../test/renderApp.jsx';
+import { openVisit, seedVisit } from '../../test/messageSteps.js';
+import { fill, press, renderApp } from '../../test/renderApp.jsx';
 
 async function startWithLine(price, options) {
   const app = await openInvoices(options);
@@ -115,4 +116,24 @@ test('leaving asks first, and a saved draft can be deleted', async () => {
   await press('Delete');
   expectShown('No drafts');
   expect(await app.all('invoice')).toEqual([]);
+});
+
+test('a visit leads back to its draft, and then to the invoice that it became', async () => {
+  const app = await renderApp({ seed: seedVisit });
+  await openVisit();
+  await press(/Create invoice/);
+  await press('Add a line');
+  await press('Something else');
+  await fill('Description, line 1', 'Deposit');
+  await fill('Price, line 1', '10');
+  await press('Save draft');
+
+  await press(/View invoice/);
+  await press('Issue for £10');
+  await press('Back');
+  await press(/View invoice/);
+  expectShown('FH-0001');
+  expect(await app.all('invoice')).toMatchObject([
+    { appointmentId: app.seeded.visit.id },
+  ]);
 });

@@ -56,7 +56,7 @@ export function useCorrections(invoiceId) {
       );
     } else if (
       reversal?.kind === 'refund' &&
-      reversal.amountMinor === invoice.paidMinor &&
+      (await current()).invoice.paidMinor === 0 &&
       invoice.status !== 'void' &&
       (await sheets.confirm({
         title: 'Void the invoice too?',

@@ -2,7 +2,6 @@ import { day, oneOf, requiredText } from '@footround/domain/fields';
 import { localDay } from '@footround/domain/days';
 import { balanceOf } from '@footround/domain/invoices/balance';
 import { LIMITS } from '@footround/domain/limits';
-import { useState } from 'react';
 import { z } from 'zod';
 import ReasonField from '../../../components/appointments/ReasonField.jsx';
 import {
@@ -58,8 +57,7 @@ export default function ReversalSheet({ invoice, payment, close }) {
   const today = useToday();
   const byCard = payment.method === 'card';
   const needsSignal = useSyncStatus(sync => byCard && !sync.online);
-  const [failure, setFailure] = useState(null);
-  const reversal = useReversal(payment, { onError: setFailure });
+  const reversal = useReversal(payment);
   const owedBackMinor = Math.max(-balanceOf(invoice), 0);
   const schema = schemaFor(payment);
   const { control, handleSubmit, watch, formState } = useZodForm(schema, {
@@ -76,7 +74,6 @@ export default function ReversalSheet({ invoice, payment, close }) {
   const paidOn = localDay(payment.at);
 
   const submit = handleSubmit(async values => {
-    setFailure(null);
     const { ok, value: status } = await reversal.run(values);
     if (ok) {
       close({ ...values, status });
@@ -93,15 +90,12 @@ export default function ReversalSheet({ invoice, payment, close }) {
       )}
       dirty={formState.isDirty}
       footer={
-        <>
-          {failure && <Notice tone="danger" body={failure.message} />}
-          <Button
-            label={amountMinor ? `${verb} ${money.brief(amountMinor)}` : verb}
-            busy={reversal.busy}
-            disabled={needsSignal}
-            onPress={submit}
-          />
-        </>
+        <Button
+          label={amountMinor ? `${verb} ${money.brief(amountMinor)}` : verb}
+          busy={reversal.busy}
+          disabled={needsSignal}
+          onPress={submit}
+        />
       }
     >
       {needsSignal && (

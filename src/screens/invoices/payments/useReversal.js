@@ -8,7 +8,7 @@ import { reversePayment } from '../../../store/invoices/paymentActions.js';
  * A task that takes back some of a payment: on the phone, or for an online card
  * through the server. Its value is 'succeeded', or 'pending' at the gateway.
  */
-export function useReversal(payment, options) {
+export function useReversal(payment) {
   const { store, backend, syncNow } = useRuntime();
   const id = useRef(null);
 
@@ -35,5 +35,5 @@ export function useReversal(payment, options) {
     const ids = { id: id.current, paymentId: payment.id };
     await store.act(reversePayment, { ...reversal, ...ids });
     return 'succeeded';
-  }, options);
+  });
 }
