@@ -1,18 +1,7 @@
 // Reading across a patient's locked notes, which come newest first.
-import { CHECKLIST, TESTS } from './checklist.js';
-import { findingsOf, hasAbnormalResult, isAssessed } from './findings.js';
+import { CHECKLIST } from './checklist.js';
+import { findingsOf } from './findings.js';
 import { findingsInWords } from './words.js';
-
-function lastResult(notes, test) {
-  const note = notes.find(each => isAssessed(each.footFindings, test));
-  return note
-    ? { at: note.visitAt, abnormal: hasAbnormalResult(note.footFindings, test) }
-    : null;
-}
-
-/** For pulses and for sensation, the last test as `{ at, abnormal }`, or null. */
-export const lastTested = notes =>
-  Object.fromEntries(TESTS.map(test => [test.key, lastResult(notes, test)]));
 
 function stateOf(check, { term, site }, findings) {
   if (findings.some(found => found.term === term && found.site === site)) {

@@ -36,9 +36,9 @@ export const VIEWS = {
   top: {
     title: 'Top',
     // Left open where the leg goes on.
-    outline: `${FOREFOOT} C 201 222 191 258 184 296 C 180 320 176 342 176 360
-      C 176 374 180 383 179 396 C 178 412 169 422 168 ${HEIGHT + 8}
-      L 72 ${HEIGHT + 8} C 71 420 60 404 59 384 C 58 366 63 354 62 332
+    outline: `${FOREFOOT} C 201 222 191 258 184 296 C 181 314 177 328 177 344
+      C 177 358 181 367 180 380 C 179 398 169 412 168 ${HEIGHT + 8}
+      L 72 ${HEIGHT + 8} C 71 424 59 410 58 390 C 57 372 63 358 62 332
       C 59 272 40 226 25 190 Z`,
     lines: `M 40 76 Q 52 72 65 76 M 43 82 Q 52 79 62 82
       M 93 62 Q 100 59 108 62 M 94 67 Q 100 65 106 67
@@ -48,7 +48,7 @@ export const VIEWS = {
       M 130 138 C 130 200 127 268 125 338 M 158 150 C 152 206 139 272 130 338
       M 182 168 C 172 216 150 278 135 338
       M 90 366 Q 119 357 148 368 M 98 377 Q 119 371 140 378
-      M 68 370 Q 77 383 70 397 M 171 383 Q 163 394 169 406`,
+      M 67 375 Q 76 388 69 401 M 172 366 Q 164 377 170 389`,
     pads: [],
     sites: [
       ...placed(NAILS, [[53, 38], [102, 33], [138, 48], [170, 69], [196, 99]]),
@@ -59,7 +59,7 @@ export const VIEWS = {
       { site: 'Dorsum', x: 139, y: 214 },
       { site: 'Ankle', x: 124, y: 398 },
       { site: 'Dorsalis pedis', x: 94, y: 288, label: 'DP' },
-      { site: 'Posterior tibial', x: 68, y: 410, label: 'PT' },
+      { site: 'Posterior tibial', x: 67, y: 414, label: 'PT' },
     ],
   },
   sole: {

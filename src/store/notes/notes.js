@@ -1,23 +1,55 @@
-import { lastTested } from '@footround/domain/notes/history';
+import { TESTS } from '@footround/domain/notes/checklist';
+import {
+  hasAbnormalResult,
+  isAssessed,
+} from '@footround/domain/notes/findings';
 import { isStanding } from '@footround/domain/notes/locking';
 import { defineQuery } from '../defineQuery.js';
 import { treatments } from '../practice/treatments.js';
 
-// Two years of routine visits, which takes in the last annual check.
-const VISITS_LOOKED_BACK = 18;
 const END_OF_TIME = '9999';
 
 export const wholeCatalogue = db => treatments(db, { withArchived: true });
 
 /** A patient's notes, newest first, each with the time of its visit. */
-async function notesOf(db, patientId, limit, before = END_OF_TIME) {
+async function notesOf(
+  db,
+  patientId,
+  { limit, before = END_OF_TIME, holding = '' },
+) {
   const rows = await db.rows(
     `SELECT notes.data, start FROM appointments CROSS JOIN notes USING (id)
-     WHERE appointments.patientId = ? AND start < ?
+     WHERE appointments.patientId = ? AND start < ? AND instr(notes.data, ?)
      ORDER BY start DESC LIMIT ?`,
-    [patientId, before, limit],
+    [patientId, before, holding, limit],
   );
   return rows.map(row => ({ ...JSON.parse(row.data), visitAt: row.start }));
+}
+
+// `holding` spares parsing the notes that `wanted` could never accept.
+async function latestBefore(db, visit, { holding, wanted = () => true } = {}) {
+  let note = { visitAt: visit.start };
+  do {
+    const search = { limit: 1, before: note.visitAt, holding };
+    [note = null] = await notesOf(db, visit.patientId, search);
+  } while (note && !(isStanding(note) && wanted(note)));
+  return note;
+}
+
+/** For pulses and for sensation, the last test as `{ at, abnormal }`, or null. */
+async function lastTested(db, visit) {
+  const results = {};
+  for (const test of TESTS) {
+    const note = await latestBefore(db, visit, {
+      holding: JSON.stringify(test.key),
+      wanted: ({ footFindings }) => isAssessed(footFindings, test),
+    });
+    results[test.key] = note && {
+      at: note.visitAt,
+      abnormal: hasAbnormalResult(note.footFindings, test),
+    };
+  }
+  return results;
 }
 
 /** A visit with its patient and its note, if it has one. Null with no such visit. */
@@ -29,16 +61,13 @@ export const visitNote = defineQuery(
     if (!patient) {
       return null;
     }
-    const earlier = (
-      await notesOf(db, patient.id, VISITS_LOOKED_BACK, visit.start)
-    ).filter(isStanding);
     return {
       visit,
       patient,
       note: await db.get('note', appointmentId),
       catalogue: await wholeCatalogue(db),
-      lastNote: earlier[0] ?? null,
-      lastTested: lastTested(earlier),
+      lastNote: await latestBefore(db, visit),
+      lastTested: await lastTested(db, visit),
     };
   },
 );
@@ -49,7 +78,7 @@ export const noteById = defineQuery(['note'], (db, id) => db.get('note', id));
 export const patientNotes = defineQuery(
   ['appointment', 'note', 'treatment'],
   async (db, { patientId, limit }) => {
-    const found = await notesOf(db, patientId, limit + 1);
+    const found = await notesOf(db, patientId, { limit: limit + 1 });
     return {
       notes: found.slice(0, limit),
       more: found.length > limit,

@@ -17,7 +17,16 @@ const TEXT_SCALE = 1.2;
 const MARGINS = 96;
 const LETTER = 7;
 
-// Where the details would push an alert out of sight, only the names show.
+// These bear on what may be used on the skin, and on cutting it.
+const NEED_DETAIL = ['allergies', 'anticoagulants', 'other'];
+
+// Details give way, the least needed first, before any alert goes out of sight.
+const WORDINGS = [
+  describeAlert,
+  each => (NEED_DETAIL.includes(each.alert) ? describeAlert(each) : each.label),
+  each => each.label,
+];
+
 function summaryOf(patient, lettersThatFit) {
   const alerts = alertsOf(patient);
   const risk = FOOT_RISKS.find(({ value }) => value === patient.footRisk);
@@ -25,10 +34,12 @@ function summaryOf(patient, lettersThatFit) {
     const asked = alertsAsked(patient);
     return dotted(asked ? 'No alerts' : 'Alerts: Not asked', risk?.summary);
   }
-  const detailed = dotted(...alerts.map(describeAlert), risk?.summary);
-  return detailed.length <= lettersThatFit
-    ? detailed
-    : dotted(...alerts.map(alert => alert.label), risk?.summary);
+  const summaries = WORDINGS.map(word =>
+    dotted(...alerts.map(word), risk?.summary),
+  );
+  return (
+    summaries.find(each => each.length <= lettersThatFit) ?? summaries.pop()
+  );
 }
 
 /** Alerts and foot risk in a few lines at most, since they never scroll away. */

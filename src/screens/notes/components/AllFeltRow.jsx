@@ -17,7 +17,7 @@ function whenTested(feet, test, lastTested) {
   }
   const last = lastTested[test.key];
   if (!last) {
-    return 'No recent test';
+    return 'No earlier test on record';
   }
   return `Last tested ${formatDate(last.at)}${last.abnormal ? ': not all normal' : ''}`;
 }

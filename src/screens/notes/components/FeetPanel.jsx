@@ -25,7 +25,6 @@ export default function FeetPanel({ session, patient, lastTested }) {
           sheets.open(FootSheet, { session, patient, first: { side, view } })
         }
       />
-      {copied && <CopiedFindings session={session} findings={copied} />}
       <Column gap="sm">
         <AllFeltRow
           label="All four pulses felt"
@@ -38,6 +37,8 @@ export default function FeetPanel({ session, patient, lastTested }) {
           {...{ session, lastTested }}
         />
       </Column>
+      {/* Under the tests, so that neither slides beneath a finger as it closes. */}
+      {copied && <CopiedFindings session={session} findings={copied} />}
       {hasContent(feet) ? (
         <FeetInWords feet={feet} />
       ) : (

@@ -29,33 +29,44 @@ function Part({ mark, title, text, children }) {
   );
 }
 
-/** A whole note, to be read. */
-export default function NoteBody({ note, catalogue, chart = true }) {
+/**
+ * A whole note, to be read. `brief` is for a last check before signing: no
+ * drawings, and first the treatments, which are about to be invoiced.
+ */
+export default function NoteBody({ note, catalogue, brief }) {
   const feet = note.footFindings;
+  const sections = SECTIONS.map(section => (
+    <Part
+      key={section.key}
+      mark={<SectionLetter section={section} />}
+      title={section.title}
+      text={note[section.key]}
+    >
+      {section.key === 'objective' && (
+        <>
+          {!brief && hasContent(feet) && <FeetChart feet={feet} />}
+          <FeetInWords feet={feet} />
+        </>
+      )}
+    </Part>
+  ));
+  const treatments = (
+    <Part
+      key="treatments"
+      mark={<IconBox icon="medical-bag" size={30} />}
+      title="Treatments"
+      text={treatmentNamesOf(note, catalogue).join('\n')}
+    />
+  );
+  const parts = brief ? [treatments, ...sections] : [...sections, treatments];
   return (
     <Column>
-      {SECTIONS.map(section => (
-        <Fragment key={section.key}>
-          <Part
-            mark={<SectionLetter section={section} />}
-            title={section.title}
-            text={note[section.key]}
-          >
-            {section.key === 'objective' && (
-              <>
-                {chart && hasContent(feet) && <FeetChart feet={feet} />}
-                <FeetInWords feet={feet} />
-              </>
-            )}
-          </Part>
-          <Divider />
+      {parts.map((part, index) => (
+        <Fragment key={part.key}>
+          {index > 0 && <Divider />}
+          {part}
         </Fragment>
       ))}
-      <Part
-        mark={<IconBox icon="medical-bag" size={30} />}
-        title="Treatments"
-        text={treatmentNamesOf(note, catalogue).join('\n')}
-      />
     </Column>
   );
 }

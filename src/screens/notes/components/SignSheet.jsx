@@ -35,7 +35,7 @@ export default function SignSheet({ session, patient, catalogue, close }) {
         <Notice tone="warning" body="No treatment is recorded." />
       )}
       <CopiedAddenda session={session} />
-      <NoteBody {...{ note, catalogue }} chart={false} />
+      <NoteBody {...{ note, catalogue }} brief />
     </DraftSheet>
   );
 }
