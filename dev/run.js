@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import getPort from 'get-port';
 import moment from 'moment';
 import { startMailCatcher } from '../test/mailCatcher.js';
+import { startSampleGateway } from './cardGateway.js';
 import { openLocalData } from './localData.js';
 import { addSample, signInToSample } from './sample/addSample.js';
 import { SAMPLE_LOGIN } from './sample/practice.js';
@@ -45,13 +46,13 @@ const data = await openLocalData({ fresh });
 let showMail = null;
 const mail = await startMailCatcher({ onMail: sent => showMail?.(sent) });
 
-// The services that the server calls. Each is a stand-in started above, or off.
-const services = { SMTP_URL: mail.url, CARD_GATEWAY_URL: '' };
+const gateway = await startSampleGateway();
 
 const port = await portFor('server', 4000);
 const server = await spawnServer(
   {
-    ...services,
+    SMTP_URL: mail.url,
+    CARD_GATEWAY_URL: gateway.url,
     HOST: '127.0.0.1',
     PORT: port,
     PUBLIC_URL: `http://127.0.0.1:${port}`,
@@ -68,7 +69,9 @@ server.stopped.then(() => {
 
 if (data.isNew) {
   console.log('Making the sample practice…');
-  await addSample(await signInToSample(server, mail), {
+  const sample = await signInToSample(server, mail);
+  await gateway.connect(sample);
+  await addSample(sample, {
     now: data.madeAt,
     size,
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
@@ -95,6 +98,8 @@ Footround is running. Ctrl+C stops it.
            or with any other address to set up your own.
   Code     Mail stays on this computer. The sign-in code is printed here,
            and shown beside the app.
+  Cards    A stand-in gateway is running, and no money moves. The sample is
+           connected; for your own practice the API key is ${gateway.apiKey}.
   Server   ${server.url}
 `);
 

@@ -1,15 +1,15 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+export const readShared = file =>
+  readFileSync(path.join(process.env.SHARED_DIR || '../shared', file), 'utf8');
+
 /**
  * Runs `check(entry)`, which throws on a mismatch, over a JSON list of cases kept
  * outside the repository. Any failure, or an empty list, fails the process.
  */
 export function checkSharedCases(file, check) {
-  const folder = process.env.SHARED_DIR || '../shared';
-  const cases = JSON.parse(
-    readFileSync(path.join(folder, 'cases', file), 'utf8'),
-  );
+  const cases = JSON.parse(readShared(`cases/${file}`));
   let passed = 0;
   for (const entry of cases) {
     try {

@@ -37,7 +37,11 @@ export const withDefault = (field, value) =>
 
 /** An optional text input: trimmed, and null when it is left empty. */
 export const blankAsNull = rule =>
-  z.preprocess(typed => typed?.trim() || null, rule.nullable());
+  z.preprocess(
+    typed =>
+      typeof typed === 'string' ? typed.trim() || null : (typed ?? null),
+    rule.nullable(),
+  );
 
 export const freeText = max => withDefault(text(max), '');
 

@@ -10,7 +10,7 @@ import { bodyOf } from './httpClient.js';
 
 export const BANK = {
   bankAccountName: 'M Shah',
-  bankSortCode: '000000',
+  bankSortCode: '00-00-00',
   bankAccountNumber: '12345678',
 };
 

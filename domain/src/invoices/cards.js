@@ -5,7 +5,7 @@ import { formatMoney } from '../money.js';
 import { RuleError } from '../RuleError.js';
 import { balanceOf } from './balance.js';
 
-/** The gateway takes no part refund below this. */
+/** The gateway takes no refund below this. */
 export const LEAST_REFUND_MINOR = 100;
 
 // These travel in an HTTP header, or are compared byte for byte.
@@ -14,17 +14,11 @@ const pasted = prompt =>
     .requiredText(LIMITS.line, prompt)
     .regex(/^[\x21-\x7e]*$/, 'Paste it just as it is, with no spaces');
 
-const ifGiven = rule =>
-  z.preprocess(
-    given => (typeof given === 'string' && !given.trim() ? null : given),
-    field.optional(rule),
-  );
-
 /** A practitioner's account at the card gateway, for the form and the server. */
 export const gatewayAccount = z.object({
   apiKey: pasted('Paste the API key'),
-  webhookKey: ifGiven(pasted('Paste the webhook key')).prefault(null),
-  profileId: ifGiven(pasted('Paste the profile ID')).prefault(null),
+  webhookKey: field.blankAsNull(pasted('Paste the webhook key')).prefault(null),
+  profileId: field.blankAsNull(pasted('Paste the profile ID')).prefault(null),
 });
 
 export const refundRequest = z.object({
@@ -55,7 +49,7 @@ export function checkRefund({ payment, leftMinor, amountMinor, currency }) {
         : 'All of this payment has been refunded, or is on its way back.',
     );
   }
-  if (amountMinor < Math.min(LEAST_REFUND_MINOR, payment.amountMinor)) {
+  if (amountMinor < LEAST_REFUND_MINOR) {
     throw new RuleError(
       'refund_too_small',
       `A card refund must be ${formatMoney(LEAST_REFUND_MINOR, currency)} or more.`,

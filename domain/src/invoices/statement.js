@@ -3,19 +3,8 @@ import moment from 'moment';
 import { localDay } from '../days.js';
 import { formatMoney } from '../money.js';
 import { balanceOf, isOverdue, isUnpaid } from './balance.js';
+import { tenderOf, TENDERS } from './tenders.js';
 import { invoiceTotals } from './totals.js';
-
-export const PAYMENT_WAYS = {
-  cash: 'Cash',
-  transfer: 'Bank transfer',
-  cheque: 'Cheque',
-  reader: 'Card machine',
-  card: 'Card',
-};
-
-/** A key of PAYMENT_WAYS. A cheque or a card machine goes under its own name. */
-export const wayOf = ({ method, via }) =>
-  method === 'transfer' ? (via ?? method) : method;
 
 /** 0.175 → "17.5%". */
 export const formatRate = rate => `${Number((rate * 100).toFixed(2))}%`;
@@ -53,11 +42,11 @@ export function totalRows(invoice, currency) {
 }
 
 function paymentLabel(payment) {
-  const way = PAYMENT_WAYS[wayOf(payment)];
+  const { name } = TENDERS[tenderOf(payment)];
   if (!payment.reversesId) {
-    return way;
+    return name;
   }
-  return `${way} ${payment.method === 'card' ? 'refund' : 'reversed'}`;
+  return payment.method === 'card' ? 'Refund to card' : `${name} reversed`;
 }
 
 const oldestFirst = (a, b) =>
@@ -94,10 +83,7 @@ export function bankDetails(practice, reference) {
   }
   return facts({
     'Account name': practice.bankAccountName,
-    'Sort code': practice.bankSortCode?.replace(
-      /^(\d\d)(\d\d)(\d\d)$/,
-      '$1-$2-$3',
-    ),
+    'Sort code': practice.bankSortCode,
     'Account number': practice.bankAccountNumber,
     IBAN: practice.bankIban,
     Reference: reference,

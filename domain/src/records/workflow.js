@@ -40,6 +40,8 @@ export const conflict = z.object({
     'noteText',
     'renumbered',
     'invoiceReplaced',
+    // Made by the server, when a card refund fails after it was accepted.
+    'refundFailed',
   ]),
   patientId: field.recordId,
   recordId: field.recordId,

@@ -99,6 +99,12 @@ dt {
   font-size: min(3.25rem, 13vw);
   line-height: 1.15;
 }
+.long .figure {
+  font-size: min(2.5rem, 9vw);
+}
+.summary {
+  text-wrap: balance;
+}
 .notice {
   padding: 16px;
   border-radius: 12px;

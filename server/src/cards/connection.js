@@ -32,11 +32,12 @@ async function endAttempt(services, gateway, attempt) {
   if (PAYABLE.includes(found?.state)) {
     found = await withdraw(services, gateway, attempt);
   }
-  if (UNDER_WAY.includes(found?.state)) {
+  const refunding = found?.refunds.some(({ state }) => state === 'pending');
+  if (refunding || UNDER_WAY.includes(found?.state)) {
     throw new HttpError(
       409,
       'card_payment_under_way',
-      'A card payment is going through. Try again once it has arrived.',
+      'A card payment or refund is going through. Try again once it shows on its invoice.',
     );
   }
 }
@@ -44,10 +45,17 @@ async function endAttempt(services, gateway, attempt) {
 /** Once the old keys are gone, money paid under them could never be seen. */
 async function endAttemptsUnknownTo(successor, services, practitionerId) {
   const gateway = await gatewayOf(services, practitionerId);
-  const attempts = await services
-    .db('cardAttempts')
+  const { db } = services;
+  const refunding = db('cardRefunds')
+    .where({ practitionerId, state: 'pending' })
+    .select('attemptId');
+  const attempts = await db('cardAttempts')
     .where({ practitionerId })
-    .whereIn('state', [...PAYABLE, 'processing']);
+    .where(live =>
+      live
+        .whereIn('state', [...PAYABLE, 'processing'])
+        .orWhereIn('id', refunding),
+    );
   for (const attempt of gateway ? attempts : []) {
     if (!(await successor?.retrieve(attempt.id))) {
       await endAttempt(services, gateway, attempt).catch(error => {

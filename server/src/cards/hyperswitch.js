@@ -1,6 +1,5 @@
 // The one place that knows the gateway's API, which is Hyperswitch's.
 import { createHmac, timingSafeEqual } from 'node:crypto';
-import { LEAST_REFUND_MINOR } from '@footround/domain/invoices/cards';
 import axios from 'axios';
 import { z } from 'zod';
 import { isSecureUrl } from '../settings.js';
@@ -149,12 +148,9 @@ export function hyperswitch(baseURL, { apiKey, profileId, webhookKey }) {
       const answer = await call('post', '/refunds', {
         refund_id: id,
         payment_id: paymentId,
-        // Only a whole payment is this small, and no amount means all of it.
-        amount: amountMinor < LEAST_REFUND_MINOR ? undefined : amountMinor,
+        amount: amountMinor,
       });
-      if (codeOf(answer) !== ALREADY_EXISTS) {
-        read(refundAnswer, answer);
-      }
+      return read(refundAnswer, answer);
     },
 
     signedWebhook(bytes, headers) {

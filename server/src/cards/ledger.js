@@ -1,20 +1,12 @@
-// Turns what the gateway reports into Payment records.
+// Turns what the gateway reports into the practice's records.
+import { randomUUID } from 'node:crypto';
 import { toInstant } from '@footround/domain/days';
 import { lateness } from '@footround/domain/invoices/cards';
 
-// A record's id follows from the gateway's, so however often and by whichever
-// instance the money is reported, it is one record.
-const recordIdOf = (keys, providerRef) =>
-  keys.uuid('card payment', [providerRef]);
-
-async function enter({ keys, now }, account, { at, ...fields }) {
-  const id = recordIdOf(keys, fields.providerRef);
-  if (await account.get('payment', id)) {
-    return;
-  }
-  const data = { ...fields, method: 'card', at: toInstant(at ?? now()) };
+async function save({ now }, account, type, id, { at, ...fields }) {
+  const data = { ...fields, at: toInstant(at ?? now()) };
   const [result] = await account.merge(
-    [{ type: 'payment', id, updatedAt: toInstant(now()), data }],
+    [{ type, id, updatedAt: toInstant(now()), data }],
     { fromGateway: true },
   );
   if (result.status === 'rejected') {
@@ -23,33 +15,55 @@ async function enter({ keys, now }, account, { at, ...fields }) {
   }
 }
 
-/** Records a paid attempt, and those of its refunds that have succeeded. */
+// A record's id follows from the gateway's, so however often and by whichever
+// instance the money is reported, it is one record.
+async function enterOnce(services, account, fields) {
+  const id = services.keys.uuid('card payment', [fields.providerRef]);
+  if (!(await account.get('payment', id))) {
+    await save(services, account, 'payment', id, { ...fields, method: 'card' });
+  }
+  return id;
+}
+
+async function enterRefund(services, account, invoice, reversesId, refund) {
+  const { id, state, amountMinor, at } = refund;
+  const { db, practitionerId } = account;
+  const row = () => db('cardRefunds').where({ practitionerId, id });
+  // One made in the gateway's own dashboard has no row here.
+  const asked = await row().first();
+  if (state === 'succeeded') {
+    await enterOnce(services, account, {
+      invoiceId: invoice.id,
+      providerRef: id,
+      amountMinor: -amountMinor,
+      at,
+      reversesId,
+      reason: JSON.parse(asked?.reason ?? null),
+    });
+  } else if (asked?.state === 'pending') {
+    // The practitioner was last told that it was on its way.
+    await save(services, account, 'conflict', randomUUID(), {
+      kind: 'refundFailed',
+      patientId: invoice.patientId,
+      recordId: invoice.id,
+      lost: JSON.stringify({ amountMinor: asked.amountMinor }),
+    });
+  }
+  await row().update({ state, reason: null });
+}
+
+/** Records a paid attempt, and those of its refunds that have ended. */
 export async function enterMoney(services, account, invoice, attempt, found) {
-  await enter(services, account, {
+  const paymentId = await enterOnce(services, account, {
     invoiceId: invoice.id,
     providerRef: attempt.id,
     amountMinor: found.receivedMinor,
     at: found.at,
     late: lateness(invoice, found.receivedMinor),
   });
-
-  for (const { id, state, amountMinor, at } of found.refunds) {
-    const asked = () =>
-      account.db('cardRefunds').where({ id, attemptId: attempt.id });
-    if (state === 'succeeded') {
-      // One made in the gateway's own dashboard has no row here.
-      const row = await asked().first('reason');
-      await enter(services, account, {
-        invoiceId: invoice.id,
-        providerRef: id,
-        amountMinor: -amountMinor,
-        at,
-        reversesId: recordIdOf(services.keys, attempt.id),
-        reason: JSON.parse(row?.reason ?? null),
-      });
-    }
-    if (state !== 'pending') {
-      await asked().update({ state, reason: null });
+  for (const refund of found.refunds) {
+    if (refund.state !== 'pending') {
+      await enterRefund(services, account, invoice, paymentId, refund);
     }
   }
 }

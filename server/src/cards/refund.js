@@ -73,19 +73,26 @@ const reserve = ({ records, now }, practitionerId, payment, id, asked) =>
   });
 
 async function send({ db }, gateway, { id, attemptId, amountMinor }) {
-  // A repeat of a full refund may be refused as too much, not as a repeat.
-  if (await gateway.retrieveRefund(id)) {
-    return;
-  }
+  const setAside = () => refundRow(db, id).where({ state: 'pending' });
   try {
-    await gateway.refund({ id, paymentId: attemptId, amountMinor });
+    const sent = await gateway.refund({
+      id,
+      paymentId: attemptId,
+      amountMinor,
+    });
+    if (sent.state === 'failed') {
+      await setAside().update({ state: sent.state, reason: null });
+    }
   } catch (error) {
     if (error.code === 'gateway_down') {
       // It may have gone through, so it stays set aside for the poll to settle.
       throw refusal('refund_unconfirmed', error.cause);
     }
-    await refundRow(db, id).where({ state: 'pending' }).delete();
-    throw error;
+    // A repeat is refused too, and not always as a repeat.
+    if (!(await gateway.retrieveRefund(id))) {
+      await setAside().delete();
+      throw error;
+    }
   }
 }
 

@@ -50,26 +50,39 @@ const CARD_NOTICES = new Map(
   }),
 );
 
+const PROCESSING = {
+  label: 'Going through',
+  tone: 'info',
+  summary: 'Your card payment is going through. There is no need to pay again.',
+  payable: false,
+};
+
+// More characters than this would break across lines on a small phone.
+const LONG_AMOUNT = 9;
+
 /** `card` is off, ready or processing. `outcome` is a key of CARD_NOTICES. */
 export function payerPage(statement, { url, pdfUrl }, { card, outcome }) {
   const { title, number, seller, bank, payments, totals } = statement;
   const standing = standingOf(statement);
+  const processing = standing.payable && card === 'processing';
   return render(INVOICE, {
     ...statement,
     pageTitle: `${title} ${number} from ${seller.name}`,
-    standing,
+    standing: processing ? PROCESSING : standing,
     url,
     pdfUrl,
     documentName: title.toLowerCase(),
     lines: statement.lines.map(line => ({ ...line, several: line.qty > 1 })),
     total: totals.at(-1).amount,
     isPaid: statement.state === 'paid',
-    hasBank: bank.length > 0,
+    isLong: totals.at(-1).amount.length > LONG_AMOUNT,
+    hasBank: bank.length > 0 && !processing,
     hasPayments: payments.length > 0,
     cardReady: card === 'ready',
-    cardProcessing: card === 'processing',
-    cardNotice: card !== 'processing' && CARD_NOTICES.get(outcome),
+    processing,
+    cardNotice: CARD_NOTICES.get(outcome),
     noWayToPay: card === 'off' && !bank.length,
+    emailParts: seller.email?.split(/(?=@)/),
     dial: seller.phone?.replace(/[^\d+]/g, ''),
   });
 }

@@ -1,3 +1,4 @@
+import CardPaymentsScreen from '../../screens/cards/CardPaymentsScreen.jsx';
 import CatalogueScreen from '../../screens/settings/CatalogueScreen.jsx';
 import PracticeDetailsScreen from '../../screens/settings/PracticeDetailsScreen.jsx';
 import PrivacyScreen from '../../screens/settings/PrivacyScreen.jsx';
@@ -9,6 +10,7 @@ export default {
     { name: 'Settings', component: SettingsScreen },
     { name: 'PracticeDetails', component: PracticeDetailsScreen },
     { name: 'Catalogue', component: CatalogueScreen },
+    { name: 'CardPayments', component: CardPaymentsScreen },
     { name: 'SyncStatus', component: SyncStatusScreen },
     { name: 'Privacy', component: PrivacyScreen },
   ],

@@ -77,6 +77,12 @@ const WORDS = {
     dismiss: 'Got it',
     open: toInvoice(conflict),
   }),
+  refundFailed: (conflict, currency) => ({
+    title: 'A card refund didn’t go through',
+    body: `${formatMoney(conflict.lost.amountMinor, currency)} has not gone back to the card. Open the invoice to try again.`,
+    dismiss: 'Got it',
+    open: toInvoice(conflict),
+  }),
   invoiceReplaced(conflict, { currency }) {
     const { lines, totalMinor } = conflict.lost;
     const items = lines.map(line => `${line.qty} × ${line.description}`);

@@ -13,6 +13,12 @@ const practice = [
     title: 'Treatment Catalogue',
     subtitle: 'Prices, lengths and usual advice',
   },
+  {
+    route: 'CardPayments',
+    icon: 'credit-card-outline',
+    title: 'Card payments',
+    subtitle: 'Let patients pay by card from an invoice’s link',
+  },
 ];
 
 const visits = [
