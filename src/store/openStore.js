@@ -94,8 +94,11 @@ export async function openStore({
       saveState,
       counts: () => connection.read(countOutbox),
       nextBatch: () => connection.read(sql => nextBatch(sql, state.deviceId)),
-      receiveResults: (writes, results) =>
-        change(sql => receiveResults(sql, writes, results, practitionerId)),
+      // With no cursor, a phone would not notice a restore that lost its writes.
+      receiveResults: (writes, results, firstCursor = null) =>
+        change(sql => receiveResults(sql, writes, results, practitionerId), {
+          saving: state.cursor ? null : { cursor: firstCursor },
+        }),
       receivePage: (records, saving) =>
         change(sql => receivePage(sql, records, practitionerId), { saving }),
       startAgain: () => change(enqueueEverything, { saving: { cursor: null } }),

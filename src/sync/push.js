@@ -6,8 +6,8 @@ export async function push(store, backend) {
     if (!writes.length) {
       return anyTaken;
     }
-    const { results } = await backend.push(writes);
-    await store.sync.receiveResults(writes, results);
+    const { results, firstCursor } = await backend.push(writes);
+    await store.sync.receiveResults(writes, results, firstCursor);
     anyTaken ||= results.some(result => result.status !== 'rejected');
   }
 }

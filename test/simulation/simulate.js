@@ -2,6 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import fc from 'fast-check';
+import { rareSchedules } from './rareSchedules.js';
 import { runSchedule } from './runSchedule.js';
 import { schedules } from './schedules.js';
 import { prepareEmptyDatabase } from './simulatedServer.js';
@@ -13,7 +14,7 @@ export async function simulate(options) {
     await prepareEmptyDatabase(folder);
     return await fc.check(
       fc.asyncProperty(schedules, schedule => runSchedule(folder, schedule)),
-      { unbiased: true, ...options },
+      { unbiased: true, examples: rareSchedules, ...options },
     );
   } finally {
     await rm(folder, { recursive: true });

@@ -70,6 +70,7 @@ export function memoryAccount(publicUrl) {
 
   return {
     practitionerId,
+    firstCursor: () => writeCursor(epoch, { stage: 'changes', after: 0 }),
     push: (writes, context) => inTurn(push, writes, context),
     pull,
     linkTo,

@@ -77,7 +77,8 @@ export function memoryBackend({ url = 'https://footround.test' } = {}) {
       }
       const context = { device: session.id };
       const results = await session.practice.push(writes, context);
-      return answer({ results, serverTime: serverTime() });
+      const firstCursor = session.practice.firstCursor();
+      return answer({ results, firstCursor, serverTime: serverTime() });
     },
     'POST /invoices/:id/payment-link': ({ session: { practice }, id }) => {
       const status = practice.data('invoice', id)?.status;

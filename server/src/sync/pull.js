@@ -17,6 +17,10 @@ const start = (account, now) => ({
   cutOff: Math.floor(now - STILL_CURRENT_MS),
 });
 
+/** The cursor that stands for a pull from the start, in this epoch. */
+export const firstCursor = (session, now) =>
+  writeCursor(session.epoch, start(session, now));
+
 const nextStage = place =>
   place.stage === 'current'
     ? { ...place, stage: 'history', after: 0 }

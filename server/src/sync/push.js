@@ -1,6 +1,7 @@
 import { toInstant } from '@footround/domain/days';
 import { LIMITS } from '@footround/domain/limits';
 import { HttpError } from '../http/HttpError.js';
+import { firstCursor } from './pull.js';
 
 /** Merges a phone's writes. They are on disk by the time this resolves. */
 export async function push({ records, now }, session, writes) {
@@ -14,5 +15,9 @@ export async function push({ records, now }, session, writes) {
   const results = await records.write(session.practitionerId, account =>
     account.merge(writes, { device: session.id }),
   );
-  return { results, serverTime: toInstant(now()) };
+  return {
+    results,
+    firstCursor: firstCursor(session, now()),
+    serverTime: toInstant(now()),
+  };
 }

@@ -1,0 +1,42 @@
+// Hard cases that chance seldom reaches. Every run plays them first.
+const act = (phone, deed, choice) => ({ kind: 'act', phone, deed, choice });
+const sync = (phone, ...mishaps) => ({
+  kind: 'sync',
+  phone,
+  fates: mishaps.map(mishap => ({ mishap })),
+});
+const restore = { kind: 'restore' };
+
+const STEPS = {
+  'an alert is put back after a newer edit that never saw it': [
+    act(1, 'addAlert', 1),
+    sync(1),
+    act(0, 'addAlert', 1),
+    restore,
+  ],
+  'one draft is issued on both sides of a restore': [
+    act(0, 'issueDraft', 0),
+    sync(0),
+    restore,
+    sync(1),
+    act(1, 'issueDraft', 0),
+  ],
+  'a note is begun for a patient whom the same phone deleted': [
+    act(0, 'start', 0),
+    act(0, 'deletePatient', 1),
+    sync(0),
+    act(0, 'writeNote', 5),
+  ],
+  'the server is restored again between an upload and its pull': [
+    restore,
+    sync(0),
+    sync(0, null, 'requestLost'),
+    act(0, 'reverse', 1),
+    sync(0, 'replyLate'),
+    restore,
+  ],
+};
+
+export const rareSchedules = Object.values(STEPS).map(steps => [
+  { phoneCount: 2, steps },
+]);
