@@ -230,6 +230,22 @@ describe.each([
       expect(numbers.sort()).toEqual(['FH-0001', 'FH-0002', 'FH-0003']);
     });
 
+    test('an issued invoice has one payment link, and a draft has none', async () => {
+      const user = await signInToPractice();
+      const { patient, appointment, invoice: issued } = visitWrites();
+      const draft = anInvoice({ patientId: patient.id, status: 'draft' });
+      await user.push([patient, appointment, issued, aWrite('invoice', draft)]);
+      const ask = ({ id }) =>
+        user.http.post(`/invoices/${id}/payment-link`, {});
+      const { url } = bodyOf(await ask(issued));
+      expect(bodyOf(await ask(issued))).toEqual({ url });
+      expect(await user.all('invoice')).toContainEqual(
+        expect.objectContaining({ paymentLinkUrl: url }),
+      );
+      expect(await ask(draft)).toMatchObject(refusal(409, 'no_link'));
+      expect(await ask(anInvoice())).toMatchObject(refusal(404, 'not_found'));
+    });
+
     test('a discarded draft comes as a tombstone', async () => {
       const user = await signInToPractice();
       const { patient } = visitWrites();

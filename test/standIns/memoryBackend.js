@@ -82,8 +82,11 @@ export function memoryBackend({ url = 'https://footround.test' } = {}) {
     },
     'POST /invoices/:id/payment-link': ({ session: { practice }, id }) => {
       const status = practice.data('invoice', id)?.status;
+      if (!status) {
+        return refusal(404, 'not_found', 'There is no such invoice.');
+      }
       if (status !== 'issued' && status !== 'paid') {
-        return refusal(status ? 409 : 404, 'no_link', 'It is not issued.');
+        return refusal(409, 'no_link', 'It is not issued.');
       }
       practice.amend('invoice', id, { paymentLinkUrl: practice.linkTo(id) });
       return answer({ url: practice.linkTo(id) });

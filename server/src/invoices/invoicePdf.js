@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   box,
   columns,
@@ -71,7 +72,7 @@ function parties({ payer, number, issuedOn, dueOn }) {
   return columns([[to], [factList(facts, 86), 200]], 32);
 }
 
-function addLines(pdf, lines) {
+async function addLines(pdf, lines) {
   const row = (face, description, qty, unit, amount) =>
     columns(
       [
@@ -94,7 +95,11 @@ function addLines(pdf, lines) {
     }),
   );
   pdf.add(stack([header, first]), SECTION);
-  rest.forEach(line => pdf.add(line, { header }));
+  for (const line of rest) {
+    // The longest invoices take seconds, which other requests must not wait for.
+    await nextTurn();
+    pdf.add(line, { header });
+  }
 }
 
 function sumRow(label, amount, face, look = { padY: 3 }) {
@@ -162,7 +167,7 @@ function closing({ bank, seller }, { summary, payable }, { url, takesCards }) {
 }
 
 /** Resolves to the bytes of an invoice, or of its receipt once it is paid. */
-export function invoicePdf(statement, link) {
+export async function invoicePdf(statement, link) {
   const { title, number, seller, state } = statement;
   const standing = standingOf(statement);
   const name = `${title} ${number}${state === 'void' ? ' (void)' : ''}`;
@@ -173,7 +178,7 @@ export function invoicePdf(statement, link) {
   });
   pdf.add(letterhead(statement, standing));
   pdf.add(parties(statement), SECTION);
-  addLines(pdf, statement.lines);
+  await addLines(pdf, statement.lines);
   addSums(pdf, statement, standing);
   pdf.add(closing(statement, standing, link), SECTION);
   return pdf.finish();
