@@ -4,6 +4,7 @@ import pino from 'pino';
 const describeError = error => ({
   type: error?.name,
   code: error?.code,
+  smtpStatus: error?.responseCode,
   stack: error?.stack?.replace(error.message, '').match(/(?<=^ {4}at ).*/gm),
   cause: error?.cause && describeError(error.cause),
 });

@@ -5,10 +5,14 @@ import { isLoopback } from './settings.js';
 const TIMEOUT_MS = 10_000;
 
 export function createMailer({ smtpUrl, mailFrom }) {
-  const local = isLoopback(new URL(smtpUrl));
+  const url = new URL(smtpUrl);
+  // The query beats our options. One would log codes, the other delay a stop.
+  url.searchParams.delete('logger');
+  url.searchParams.delete('pool');
+  const local = isLoopback(url);
   const transport = nodemailer.createTransport(
     {
-      url: smtpUrl,
+      url: url.href,
       requireTLS: !local,
       ignoreTLS: local,
       dnsTimeout: TIMEOUT_MS,

@@ -20,8 +20,15 @@ export const isPostgresUrl = text => /^postgres(ql)?:\/\//.test(text);
 
 const text = () => z.string('is not set');
 
-const url = (isRight, message) =>
+// Unescaped, these end the host early, and part of the password is read as it.
+const location = () =>
   text().refine(
+    given => !/^\w+:\/\/[^@/]*:[^@]*[/?#][^@]*@/.test(given),
+    'must have any / ? or # in its password percent-encoded',
+  );
+
+const url = (isRight, message) =>
+  location().refine(
     given => URL.canParse(given) && isRight(new URL(given)),
     message,
   );
@@ -62,7 +69,7 @@ const SETTINGS = {
     .default(4000)
     .describe('the port to listen on (4000)'),
   PUBLIC_URL: webUrl.describe('the https base of every link'),
-  DATABASE_URL: text()
+  DATABASE_URL: location()
     .refine(
       given => isPostgresUrl(given) || !given.includes('://'),
       'must be a postgres:// URL or the path of a SQLite file',

@@ -8,11 +8,19 @@ const { TEST_DATABASE_URL } = process.env;
 
 export const onPostgres = Boolean(TEST_DATABASE_URL);
 
-/** Runs a statement on the test cluster, outside any test's database. */
-export async function administer(sql, bindings) {
-  const db = connect(TEST_DATABASE_URL);
-  await db.raw(sql, bindings).finally(() => db.destroy());
+/** Runs `work(db)` on a connection of its own. */
+export async function withDatabase(url, work) {
+  const db = connect(url);
+  try {
+    return await work(db);
+  } finally {
+    await db.destroy();
+  }
 }
+
+/** Runs a statement on the test cluster, outside any test's database. */
+export const administer = (sql, bindings) =>
+  withDatabase(TEST_DATABASE_URL, db => db.raw(sql, bindings));
 
 async function postgresDatabase() {
   const name = `footround_test_${randomBytes(8).toString('hex')}`;

@@ -3,8 +3,7 @@ import {
   gatewayAccount,
   refundRequest,
 } from '@footround/domain/invoices/cards';
-import express from 'express';
-import { jsonBody, readInput } from '../http/input.js';
+import { jsonBody, rawBody, readInput } from '../http/input.js';
 import { localLimit, perClient } from '../rateLimits/limiters.js';
 import { connect, describeConnection, disconnect } from './connection.js';
 import { pollAttempts } from './poll.js';
@@ -53,7 +52,7 @@ function routes({ router, signedIn }, services) {
   router.post(
     '/card-webhooks/:practitionerId',
     perClient(localLimit(WEBHOOKS_PER_CLIENT)),
-    express.raw({ type: () => true, limit: WEBHOOK_BYTES }),
+    rawBody(WEBHOOK_BYTES),
     async ({ params, body = '', headers }, res) => {
       await receiveWebhook(services, params.practitionerId, body, headers);
       res.json({});

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { connect } from '../database/connect.js';
+import { refuseEmptyDatabase } from '../database/openDatabase.js';
 import {
   copyDatabase,
   keepAs,
@@ -26,8 +27,11 @@ async function prepareDatabase(config, options) {
   return prepareRestored(services, options).finally(services.close);
 }
 
-export const afterRestore = (env, options) =>
-  prepareDatabase(readSettings(env), options);
+export async function afterRestore(env, options) {
+  const config = readSettings(env);
+  await refuseEmptyDatabase(config.databaseUrl);
+  return prepareDatabase(config, options);
+}
 
 /** The invoice sequences in the file being replaced, if it can still be read. */
 async function sequencesReached(file) {

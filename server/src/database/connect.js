@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import knex from 'knex';
 import pg from 'pg';
 import { isPostgresUrl } from '../settings.js';
@@ -8,11 +9,18 @@ const getTypeParser = (type, format) =>
     ? Number
     : pg.types.getTypeParser(type, format);
 
-const postgres = connectionString => ({
+// pg's own query_timeout would hand the connection back still in its transaction.
+function socketThatGivesUp(silenceMs) {
+  const socket = new Socket();
+  return socket.setTimeout(silenceMs, () => socket.destroy());
+}
+
+const postgres = (connectionString, silenceMs) => ({
   client: 'pg',
   connection: {
     connectionString,
     types: { getTypeParser },
+    stream: () => socketThatGivesUp(silenceMs),
     keepAlive: true,
     connectionTimeoutMillis: 5000,
     // An instance that vanishes mid-write must not keep its account locked.
@@ -29,6 +37,8 @@ const sqlite = filename => ({
   pool: {
     min: 1,
     max: 1,
+    // Knex sends no ROLLBACK after a failed COMMIT, so later writes would join it.
+    validate: connection => !connection.inTransaction,
     afterCreate(connection, done) {
       connection.pragma('synchronous = FULL');
       connection.pragma('foreign_keys = ON');
@@ -40,11 +50,14 @@ const sqlite = filename => ({
 
 export const isPostgres = db => db.client.dialect === 'postgresql';
 
-/** A Knex instance for a postgres:// URL or the path of a SQLite file. */
-export function connect(databaseUrl, logger) {
+/**
+ * A Knex instance for a postgres:// URL or the path of a SQLite file. Given
+ * `silenceMs`, a PostgreSQL connection that is silent for so long is dropped.
+ */
+export function connect(databaseUrl, logger, silenceMs = 0) {
   const warn = message => logger?.warn(String(message).split('\n')[0]);
   return knex({
-    ...(isPostgresUrl(databaseUrl) ? postgres : sqlite)(databaseUrl),
+    ...(isPostgresUrl(databaseUrl) ? postgres : sqlite)(databaseUrl, silenceMs),
     acquireConnectionTimeout: 30_000,
     // Keeps the values of a failed query out of its error.
     compileSqlOnError: false,

@@ -1,6 +1,9 @@
-const SQLITE_CODES = /^SQLITE_(BUSY|FULL|IOERR|CANTOPEN|READONLY|CORRUPT)/;
-// Connection faults, lack of resources, shutdown, and a closed or read-only database.
-const POSTGRES_CODES = /^(08...|53...|57P..|55000|25006|25P03)$/;
+const SQLITE_CODES =
+  /^SQLITE_(BUSY|FULL|IOERR|CANTOPEN|READONLY|CORRUPT|NOTADB)/;
+// Connection faults, a refused login, lack of resources, shutdown, disk faults,
+// and a database that is missing, closed or read-only.
+const POSTGRES_CODES =
+  /^(08...|28...|53...|57P..|58...|3D000|55000|25006|25P03)$/;
 const SOCKET_CALLS = ['connect', 'getaddrinfo', 'read', 'write'];
 // pg and Knex give these no code.
 const LOST_CONNECTION =

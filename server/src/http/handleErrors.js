@@ -10,12 +10,15 @@ export const databaseUnavailable = cause =>
     { cause },
   );
 
+export function tooLarge(limit) {
+  const size = limit < 2 ** 20 ? `${limit / 1024} KB` : `${limit / 2 ** 20} MB`;
+  return new HttpError(413, 'too_large', `Send ${size} or less at once.`);
+}
+
 // Express and its body parsers mark what the client got wrong with a 4xx.
 function unreadableRequest({ status, type, limit }) {
   if (type === 'entity.too.large') {
-    const size =
-      limit < 2 ** 20 ? `${limit / 1024} KB` : `${limit / 2 ** 20} MB`;
-    return new HttpError(413, 'too_large', `Send ${size} or less at once.`);
+    return tooLarge(limit);
   }
   const message =
     type === 'entity.parse.failed'

@@ -1,5 +1,6 @@
 import { describeProblem } from '@footround/domain/fields';
 import express from 'express';
+import { tooLarge } from './handleErrors.js';
 import { HttpError } from './HttpError.js';
 
 const SMALL_BODY_BYTES = 16 * 1024;
@@ -39,9 +40,35 @@ function refuseHeavyNesting(req, res, bytes, charset) {
   }
 }
 
+// Express's parsers answer an oversized body only once all of it has arrived.
+const refusingEarly = (limit, parser) => (req, res, next) => {
+  let received = 0;
+  let answered = false;
+  function finish(error) {
+    if (!answered) {
+      answered = true;
+      next(error);
+    }
+  }
+  if (req.get('Content-Length') > limit) {
+    return finish(tooLarge(limit));
+  }
+  parser(req, res, finish);
+  req.on('data', chunk => {
+    received += chunk.length;
+    if (received > limit && !answered) {
+      finish(tooLarge(limit));
+    }
+  });
+};
+
+/** Middleware that reads a body of any type as bytes. */
+export const rawBody = limit =>
+  refusingEarly(limit, express.raw({ limit, type: () => true }));
+
 /** Middleware that reads a JSON body. Put it after `signedIn`. */
 export const jsonBody = (limit = SMALL_BODY_BYTES) =>
-  express.json({ limit, verify: refuseHeavyNesting });
+  refusingEarly(limit, express.json({ limit, verify: refuseHeavyNesting }));
 
 /** A body or query as its schema reads it, or a 400 that names the field. */
 export function readInput(schema, given) {

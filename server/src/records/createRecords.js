@@ -1,3 +1,4 @@
+import { inTransaction } from '../database/inTransaction.js';
 import { HttpError } from '../http/HttpError.js';
 import { createReader } from './reader.js';
 import { createWriter } from './writer.js';
@@ -10,7 +11,7 @@ export function createRecords({ db, links, now }) {
    * commit in the order of their numbers and a pull never skips a slow one.
    */
   const write = (practitionerId, work) =>
-    db.transaction(async trx => {
+    inTransaction(db, async trx => {
       const account = () => trx('accounts').where({ id: practitionerId });
       const [raised] = await account()
         .increment('counter')
