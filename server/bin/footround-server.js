@@ -59,7 +59,8 @@ program
 try {
   await program.parseAsync();
 } catch (error) {
-  if (!(error instanceof OperatorError)) {
+  // The system's own refusals, such as of a path, explain themselves too.
+  if (!(error instanceof OperatorError || error.syscall)) {
     throw error;
   }
   program.error(error.message);

@@ -17,12 +17,10 @@ test('TLS is required unless the host is loopback', () => {
 
 test('the URL cannot drop TLS, log the mail or hold connections open', () => {
   const query = 'requireTLS=false&ignoreTLS=true&logger=true&pool=true';
-  expect(optionsFor(`smtp://mail.example.com?${query}`)).toMatchObject({
-    requireTLS: true,
-    ignoreTLS: false,
-    logger: false,
-    pool: false,
-  });
+  const options = optionsFor(`smtp://mail.example.com?${query}`);
+  expect(options).toMatchObject({ requireTLS: true, ignoreTLS: false });
+  expect(options).not.toHaveProperty('logger');
+  expect(options).not.toHaveProperty('pool');
 });
 
 test('a percent-encoded login is decoded', () => {

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { aPatient, aWrite } from '../../../test/builders.js';
@@ -29,17 +29,20 @@ test('--help lists the commands and settings, and --version answers', async () =
   });
 });
 
-test('what stops it from starting is said in a line, with no stack', async () => {
+test('what stops a command is said in a line, with no stack', async () => {
+  await writeFile(`${host.folder}/a-file`, '');
   const runs = await Promise.all([
     host.run(['serve'], { SECRET_KEY: 'short' }),
     host.run(['serve'], { DATABASE_URL: 'no/such/folder.sqlite' }),
     host.run(['serve'], { PORT: String(host.mail.port) }),
+    host.run(['backup', 'a-file/copy'], { DATABASE_URL: 'none.sqlite' }),
   ]);
   expect(runs).toEqual(
     [
       /^SECRET_KEY must be 32 characters or more\.$/m,
       /^Cannot open the database at DATABASE_URL: .*directory/m,
       /^Cannot listen on .*EADDRINUSE/m,
+      /^ENOTDIR: not a directory/m,
     ].map(line => ({ status: 1, output: expect.stringMatching(line) })),
   );
   expect(runs.map(run => run.output).join()).not.toMatch(/^\s+at /m);
