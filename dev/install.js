@@ -1,9 +1,10 @@
 // Installs the packages if any are missing, so it may import none itself.
+// Given a folder with a lock file of its own, it installs that folder's.
 import { spawnSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
-const root = new URL('..', import.meta.url);
+const root = new URL(`../${process.argv[2] ?? '.'}/`, import.meta.url);
 
 function readJson(path) {
   const file = new URL(path, root);

@@ -4,19 +4,21 @@ import { createWriteStream } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
-const COMMAND = fileURLToPath(
+export const SERVER_COMMAND = fileURLToPath(
   new URL('../server/bin/footround-server.js', import.meta.url),
 );
 const WARNING_OR_WORSE = /^{"level":[456]0,/;
 
 /** Runs `footround-server serve`, and resolves once it is listening. */
 export async function spawnServer(settings, { logFile }) {
-  const server = spawn(process.execPath, [COMMAND, 'serve'], {
+  const server = spawn(process.execPath, [SERVER_COMMAND, 'serve'], {
     env: { ...process.env, ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  process.once('exit', () => server.kill());
-  const stopped = once(server, 'close');
+  process.once('exit', stop);
+  const stopped = once(server, 'close').finally(() =>
+    process.off('exit', stop),
+  );
 
   server.stdout.pipe(createWriteStream(logFile));
   await new Promise((resolve, reject) => {
@@ -30,5 +32,10 @@ export async function spawnServer(settings, { logFile }) {
     });
   });
 
-  return { url: settings.PUBLIC_URL, stopped };
+  function stop() {
+    server.kill();
+    return stopped;
+  }
+
+  return { url: settings.PUBLIC_URL, pid: server.pid, stopped, stop };
 }
