@@ -1,8 +1,10 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-export const readShared = file =>
-  readFileSync(path.join(process.env.SHARED_DIR || '../shared', file), 'utf8');
+export const sharedPath = file =>
+  path.join(process.env.SHARED_DIR || '../shared', file);
+
+export const readShared = file => readFileSync(sharedPath(file), 'utf8');
 
 /**
  * Runs `check(entry)`, which throws on a mismatch, over a JSON list of cases kept

@@ -5,13 +5,20 @@ const ofVisit = { ...ofPatient, appointmentId: 'appointments' };
 
 // src/records/rows.js fills these columns.
 const TABLES = {
-  practitioners: {},
+  practitioners: { columns: table => table.text('deletionRequestedAt') },
   treatments: {},
   messageTemplates: {},
   noteTemplates: {},
   phraseLists: {},
   timeOffs: {},
-  patients: {},
+  patients: {
+    columns(table, db) {
+      table.text('archivedAt');
+      table.index(['practitionerId', 'id'], 'patients_deleted', {
+        predicate: db.whereNotNull('archivedAt'),
+      });
+    },
+  },
   appointments: { parents: ofPatient },
   notes: { parents: ofVisit },
   recommendations: { parents: ofVisit },
@@ -57,7 +64,7 @@ function createRecordTable(db, name) {
         predicate: db.whereNotNull(field),
       });
     }
-    columns?.(table);
+    columns?.(table, db);
 
     table.text('meta').notNullable();
     // Text, since jsonb refuses NUL and half an emoji. Null once removed.
@@ -83,6 +90,7 @@ export async function up(db) {
     table.text('data').notNullable();
     table.index(['practitionerId', 'type', 'recordId']);
     table.index(['practitionerId', 'patientId']);
+    table.index(['practitionerId', 'id']);
   });
 }
 

@@ -1,6 +1,9 @@
 import { auth } from './auth/feature.js';
 import { cards } from './cards/feature.js';
+import { deletion } from './deletion/feature.js';
+import { dataExport } from './export/feature.js';
 import { health } from './health/feature.js';
+import { patientImport } from './import/feature.js';
 import { invoices } from './invoices/feature.js';
 import { rateLimits } from './rateLimits/feature.js';
 import { sync } from './sync/feature.js';
@@ -14,4 +17,14 @@ import { sync } from './sync/feature.js';
  * - `afterRestore(services)`, run on a restored backup before it is served. It
  *   must be safe to run twice.
  */
-export const FEATURES = [health, rateLimits, auth, sync, invoices, cards];
+export const FEATURES = [
+  health,
+  rateLimits,
+  auth,
+  sync,
+  invoices,
+  cards,
+  dataExport,
+  patientImport,
+  deletion,
+];

@@ -1,4 +1,5 @@
 import { isIPv4 } from 'node:net';
+import { USUAL_PERIODS } from '@footround/domain/retention';
 import express from 'express';
 import { z } from 'zod';
 import { OperatorError } from './OperatorError.js';
@@ -60,6 +61,9 @@ function expressTrusts(proxies) {
 const readProxies = given =>
   /^\d+$/.test(given) ? Number(given) : ({ true: 1, false: 0 }[given] ?? given);
 
+const period = (usual, max, meaning) =>
+  wholeNumber(1, max).default(usual).describe(`${meaning} (${usual})`);
+
 // Each becomes a field of the config: PUBLIC_URL is `config.publicUrl`.
 const SETTINGS = {
   HOST: text()
@@ -95,6 +99,26 @@ const SETTINGS = {
     .refine(expressTrusts, 'must be a count of proxies, or their addresses')
     .default(0)
     .describe('how many proxies stand in front, or their addresses (0)'),
+  RETENTION_GRACE_DAYS: period(
+    USUAL_PERIODS.graceDays,
+    365,
+    'days before anything deleted is erased',
+  ),
+  RETENTION_ADULT_YEARS: period(
+    USUAL_PERIODS.adultYears,
+    100,
+    'years a record is kept after the last visit',
+  ),
+  RETENTION_CHILD_AGE: period(
+    USUAL_PERIODS.childAge,
+    100,
+    'the birthday until which a child’s record is kept',
+  ),
+  RETENTION_INVOICE_YEARS: period(
+    USUAL_PERIODS.invoiceYears,
+    100,
+    'years an invoice is kept after its tax year',
+  ),
 };
 
 const camelCase = name =>

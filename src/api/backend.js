@@ -1,5 +1,7 @@
 import { createClient } from './client.js';
 
+const UPLOAD_TIMEOUT_MS = 180_000;
+
 /** Every call that the app makes to its server. */
 export function createBackend(options) {
   const call = createClient(options);
@@ -7,6 +9,8 @@ export function createBackend(options) {
     call({ method: 'post', url, data, ...more });
   const cardGateway = (method, data) =>
     call({ method, url: '/card-gateway', data, expects: 'available' });
+  const deletion = (method, expects) =>
+    call({ method, url: '/account/deletion', expects });
 
   return {
     requestCode: email => post('/auth/code', { email }, { open: true }),
@@ -23,6 +27,19 @@ export function createBackend(options) {
 
     createPaymentLink: invoiceId =>
       post(`/invoices/${invoiceId}/payment-link`, {}, { expects: 'url' }),
+
+    /** `request` is `{ kind, from?, to?, patientId? }`. */
+    createDownload: request => post('/downloads', request, { expects: 'url' }),
+    previewImport: bytes =>
+      post('/import/patients', bytes, {
+        headers: { 'Content-Type': 'text/csv' },
+        timeout: UPLOAD_TIMEOUT_MS,
+        expects: 'rows',
+      }),
+
+    getDeletionPlan: () => deletion('get', 'keptUntil'),
+    requestDeletion: () => deletion('post', 'deletionRequestedAt'),
+    withdrawDeletion: () => deletion('delete', 'deletionRequestedAt'),
 
     getCardGateway: () => cardGateway('get'),
     connectCardGateway: account => cardGateway('put', account),

@@ -3,6 +3,7 @@ import { useSession, useSyncStatus } from '../hooks/useSession.js';
 import SplashScreen from '../screens/auth/SplashScreen.jsx';
 import StorageProblemScreen from '../screens/auth/StorageProblemScreen.jsx';
 import WelcomeScreen from '../screens/auth/WelcomeScreen.jsx';
+import DeletionPendingScreen from '../screens/data/DeletionPendingScreen.jsx';
 import FirstDownloadScreen from '../screens/setup/FirstDownloadScreen.jsx';
 import PracticeSetupScreen from '../screens/setup/PracticeSetupScreen.jsx';
 import PracticeNavigator from './PracticeNavigator.jsx';
@@ -13,6 +14,7 @@ const BEFORE_PRACTICE = {
   signedOut: WelcomeScreen,
   downloading: FirstDownloadScreen,
   setup: PracticeSetupScreen,
+  deletionPending: DeletionPendingScreen,
 };
 
 function stageOf({ status, account, practice }, downloaded) {
@@ -22,6 +24,9 @@ function stageOf({ status, account, practice }, downloaded) {
   // A practice that has not arrived yet must not pass for an empty one.
   if (!downloaded && !account.needsSetup) {
     return 'downloading';
+  }
+  if (practice?.deletionRequestedAt) {
+    return 'deletionPending';
   }
   return practice ? 'open' : 'setup';
 }

@@ -96,12 +96,17 @@ export function createRuntime(settings) {
     await start();
   }
 
-  /** Ends the sign-in and erases this account from the phone, sent or not. */
-  async function signOut({ notice = null } = {}) {
+  /**
+   * Ends the sign-in, unless the server has `alreadyEnded` it, and erases this
+   * account from the phone, sent or not.
+   */
+  async function signOut({ notice = null, alreadyEnded = false } = {}) {
     const account = await savedAccount();
     opened?.scheduler.stop();
-    // With no signal the sign-in lapses on the server by itself.
-    await backend.endSession().catch(() => {});
+    if (!alreadyEnded) {
+      // With no signal the sign-in lapses on the server by itself.
+      await backend.endSession().catch(() => {});
+    }
     await leave({ notice });
     await tokens.clear();
     if (account) {

@@ -1,9 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { LIMITS } from '@footround/domain/limits';
+import { RuleError } from '@footround/domain/RuleError';
 import { AxiosError } from 'axios';
 import { HttpError } from '../../server/src/http/HttpError.js';
 import { memoryAccount } from './memoryAccount.js';
 import { memoryCards } from './memoryCards.js';
+import { memoryData } from './memoryData.js';
 import { memorySignIns } from './memorySignIns.js';
 
 const refusal = (status, code, message) => ({
@@ -15,6 +17,9 @@ const serverTime = () => new Date().toISOString();
 const NO_CONTENT = { status: 204, data: '' };
 
 function refusalFor(error) {
+  if (error instanceof RuleError) {
+    return refusal(422, error.code, error.message);
+  }
   if (!(error instanceof HttpError)) {
     throw error;
   }
@@ -53,6 +58,7 @@ export function memoryBackend({ url = 'https://footround.test' } = {}) {
 
   const routes = {
     ...cards.routes,
+    ...memoryData({ url, answer, signIns }),
     'DELETE /auth/session': ({ session }) => {
       signIns.end(each => each === session);
       return NO_CONTENT;
@@ -94,7 +100,8 @@ export function memoryBackend({ url = 'https://footround.test' } = {}) {
   };
 
   async function route(name, config) {
-    const body = JSON.parse(config.data ?? '{}');
+    const isFile = config.headers.get('Content-Type') === 'text/csv';
+    const body = isFile ? config.data : JSON.parse(config.data ?? '{}');
     if (openRoutes[name]) {
       return openRoutes[name](body);
     }

@@ -9,7 +9,7 @@ import { invoiceTotals } from './totals.js';
 /** 0.175 → "17.5%". */
 export const formatRate = rate => `${Number((rate * 100).toFixed(2))}%`;
 
-const longDate = day => day && moment.utc(day).format('D MMMM YYYY');
+export const longDate = day => day && moment.utc(day).format('D MMMM YYYY');
 
 const filled = values => values.map(value => value?.trim()).filter(Boolean);
 

@@ -5,6 +5,8 @@ export const tableOf = type => `${type}s`;
 
 // Fields that have a column of their own, beside those that name a parent.
 const QUERIED_FIELDS = {
+  practitioner: ['deletionRequestedAt'],
+  patient: ['archivedAt'],
   invoice: ['number'],
 };
 

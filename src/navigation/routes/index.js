@@ -3,6 +3,7 @@
 // - `tab`, if it has one: `{ name, component, icon, useBadge? }`;
 // - `services`, if any: components that stay mounted while a practice is open.
 import appointments from './appointments.js';
+import data from './data.js';
 import diary from './diary.js';
 import invoices from './invoices.js';
 import messages from './messages.js';
@@ -20,6 +21,7 @@ const areas = [
   appointments,
   notes,
   settings,
+  data,
 ];
 
 export const tabs = areas.flatMap(area => area.tab ?? []);

@@ -47,6 +47,18 @@ const messages = [
 
 const data = [
   {
+    route: 'ImportPatients',
+    icon: 'file-import-outline',
+    title: 'Import patients',
+    subtitle: 'From a spreadsheet saved as CSV',
+  },
+  {
+    route: 'ExportData',
+    icon: 'tray-arrow-down',
+    title: 'Export my data',
+    subtitle: 'Everything, or spreadsheets for your accounts',
+  },
+  {
     route: 'Privacy',
     icon: 'shield-lock-outline',
     title: 'Privacy',
@@ -62,4 +74,12 @@ export const settingsGroups = [
 ];
 
 /** These follow the rows that sign out. */
-export const accountRows = [];
+export const accountRows = [
+  {
+    route: 'DeleteAccount',
+    icon: 'delete-clock-outline',
+    tone: 'danger',
+    title: 'Request account deletion',
+    subtitle: 'See what is kept, and until when',
+  },
+];

@@ -4,9 +4,9 @@ import {
   ProgressBar,
   Screen,
 } from '../../components/common/index.js';
+import SignOutButton from '../../components/practice/SignOutButton.jsx';
 import { useRuntime } from '../../hooks/useRuntime.js';
 import { useSession, useSyncStatus } from '../../hooks/useSession.js';
-import SignOutButton from './components/SignOutButton.jsx';
 
 /** Shown on a new phone until enough has arrived to work with. */
 export default function FirstDownloadScreen() {

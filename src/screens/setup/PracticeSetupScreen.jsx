@@ -6,11 +6,11 @@ import {
 } from '../../components/common/index.js';
 import IdentityFields from '../../components/practice/IdentityFields.jsx';
 import InvoicingFields from '../../components/practice/InvoicingFields.jsx';
+import SignOutButton from '../../components/practice/SignOutButton.jsx';
 import { useAction } from '../../hooks/useAction.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useZodForm } from '../../hooks/useZodForm.js';
 import { setUpPractice } from '../../store/practice/practice.js';
-import SignOutButton from './components/SignOutButton.jsx';
 import StarterCatalogue from './components/StarterCatalogue.jsx';
 import { SETUP_DEFAULTS, setupForm, toSetup } from './setupForm.js';
 

@@ -8,6 +8,7 @@ import ConsentRows from './ConsentRows.jsx';
 import ContactRows from './ContactRows.jsx';
 import DeleteButton from './DeleteButton.jsx';
 import HealthRows from './HealthRows.jsx';
+import RecordRow from './RecordRow.jsx';
 
 const DETAILS = { value: 'details', label: 'Details' };
 
@@ -46,6 +47,7 @@ export default function ProfileSections({ patient }) {
           <ContactRows patient={patient} />
           <ConsentRows patient={patient} />
           <HealthRows patient={patient} />
+          <RecordRow patient={patient} />
           {!patient.archived && <DeleteButton patient={patient} />}
         </>
       )}
