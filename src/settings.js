@@ -1,17 +1,9 @@
 import { phoneDevice } from './device/phoneDevice.js';
 
 function readServerUrl() {
-  // Babel writes the build's value in here.
+  // babel.config.cjs writes the value in, and refuses a release without https.
   const url = (process.env.FOOTROUND_SERVER_URL ?? '').replace(/\/+$/, '');
-  if (__DEV__) {
-    return url || 'http://localhost:4000';
-  }
-  if (!/^https:\/\/\S+$/.test(url)) {
-    throw new Error(
-      'A release build needs FOOTROUND_SERVER_URL set to an https:// address.',
-    );
-  }
-  return url;
+  return __DEV__ && !url ? 'http://localhost:4000' : url;
 }
 
 /** What `App` is given on a phone: its server, and the real device. */
