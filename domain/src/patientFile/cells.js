@@ -10,13 +10,16 @@ export const FORMULA = /^(?!-\d+\.\d\d$)(['\s]*[=+\-@]|[\t\r])/;
 /** What people put in a cell for which they have nothing. */
 export const NOTHING = /^([-–—?]+|#?n\/a)$/i;
 
-/** A cell's text, less what keeps a spreadsheet from running or rounding it. */
+/** A cell's text, less the guards and decimals that spreadsheets add. */
 export function readCell(cell) {
   const text = cell
-    .replace(/[\u200b\ufeff]|[^\P{Cc}\n\t]/gu, '')
+    .replace(/[\u200b\ufeff]/g, '')
+    .replace(/[\v\f]/g, '\n')
     .replace(/\u00a0/g, ' ')
     .trim()
     .normalize();
   const guarded = text[0] === "'" && (FORMULA.test(text) || /^'\d/.test(text));
-  return guarded ? text.slice(1) : text.replace(/^="([^"]*)"$/, '$1');
+  return guarded
+    ? text.slice(1)
+    : text.replace(/^="([^"]*)"$/, '$1').replace(/^(\d+)\.0+$/, '$1');
 }

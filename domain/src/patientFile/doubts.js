@@ -28,10 +28,18 @@ const phoneDoubt = typed =>
     ? 'The spreadsheet has shortened this number. Format the column as text and type it again'
     : null;
 
-export const lostLetters = typed =>
-  /\ufffd/.test(typed)
-    ? 'A letter was lost when the file was saved. Mend it, and save as CSV UTF-8'
+/** Why any text cannot be trusted, or null. */
+export function damageTo(typed) {
+  if (/#(REF!|VALUE!|NAME\?|DIV\/0!|NUM!|###)/.test(typed)) {
+    return 'The spreadsheet saved an error in place of this. Type it again';
+  }
+  if (/\ufffd/.test(typed)) {
+    return 'A letter was lost when the file was saved. Mend it, and save as CSV UTF-8';
+  }
+  return /[^\P{Cc}\n\t]/u.test(typed)
+    ? 'This holds a hidden control character. Type it again'
     : null;
+}
 
 /** Why each of a row's fields cannot be trusted, where it cannot. */
 export const doubtsAbout = (typed, { monthFirst }) => ({

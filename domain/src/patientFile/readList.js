@@ -5,7 +5,7 @@ import { readCell } from './cells.js';
 import { fieldUnder, readHeader } from './columns.js';
 import { looksMonthFirst } from './doubts.js';
 import { ALREADY_LISTED, tooManyRows } from './refusals.js';
-import { readRow, rowRules } from './row.js';
+import { rowReader } from './row.js';
 
 /** How far down a file its header is looked for. */
 export const HEADER_WITHIN_ROWS = 50;
@@ -96,16 +96,15 @@ export function readList(table, { today, listedKeys = new Set() }) {
   }
 
   const born = columns.findIndex(column => column.field === 'dob');
-  const reading = {
-    columns,
-    rules: rowRules(today),
+  const readRow = rowReader(columns, {
+    today,
     monthFirst: looksMonthFirst(
       columns[born]?.header,
       rows.map(row => row.cells[born]),
     ),
-  };
+  });
   const read = rows.map(({ line, cells }) => {
-    const { patient, problems } = readRow(cells, reading);
+    const { patient, problems } = readRow(cells);
     if (cells.length > header.length) {
       problems.unshift(
         'This row has more cells than the header. Put quotes round any text that holds the separator, such as an address with commas',

@@ -1,15 +1,15 @@
 // One patient as a row of a spreadsheet, and back.
 import { z } from 'zod';
-import * as field from '../fields.js';
 import { FOOT_RISKS } from '../patients/alerts.js';
 import { patientInput } from '../patients/input.js';
 import { formatPhone, isMobile } from '../patients/phones.js';
 import { fold } from '../patients/search.js';
 import { patient as record } from '../records/patient.js';
+import { joinAddress, placeInAddress, withPostcodeApart } from './address.js';
 import { readAlerts, writeAlerts } from './alerts.js';
 import { NO, NOTHING, YES } from './cells.js';
 import { EXPORTED_FIELDS, HEADINGS } from './columns.js';
-import { doubtsAbout, lostLetters } from './doubts.js';
+import { doubtsAbout, damageTo } from './doubts.js';
 import { splitName } from './names.js';
 
 const QUOTED_CHARS = 40;
@@ -22,7 +22,6 @@ const FREE_TEXT = [
   'carerName',
 ];
 const NO_CONTACT = /^(none|na|null|unknown|no (e-?mail|phone))$/i;
-const LAST_POSTCODE = /[\s,]([a-z]{1,2}\d[a-z\d]? ?\d[a-z]{2})\.?$/i;
 
 /** A patient's cells, under the headings of EXPORTED_FIELDS. */
 export function writeRow(patient) {
@@ -50,7 +49,7 @@ const riskNamed = typed =>
     fold(typed));
 
 /** The rule for each field of a row: the form's, or else the record's. */
-export function rowRules(today) {
+function rowRules(today) {
   const { archived, footRisk, recallWeeks, ...stored } = record.shape;
   return {
     ...stored,
@@ -67,16 +66,9 @@ export function rowRules(today) {
 const contacts = values => values.filter(value => !NO_CONTACT.test(value));
 
 function bestPhone(values) {
-  const phones = contacts(values).map(value => value.replace(/[.,]00?$/, ''));
+  const phones = contacts(values);
   return (phones.length > 1 && phones.find(isMobile)) || phones[0];
 }
-
-// A house number runs on into its street.
-const joinAddress = values =>
-  values.reduce(
-    (address, line) =>
-      `${address.replace(/,$/, '')}${/^\d+[a-z]?$/i.test(address) ? '' : ','} ${line}`,
-  );
 
 const COMBINE = {
   address: joinAddress,
@@ -94,12 +86,12 @@ const COMBINE = {
 /** A row's text by field, and the fields whose columns disagree. */
 function gather(columns, cells) {
   const found = {};
-  cells.forEach((cell, index) => {
-    const name = columns[index]?.field;
-    if (name && cell && (FREE_TEXT.includes(name) || !NOTHING.test(cell))) {
+  for (const { field: name, index } of columns) {
+    const cell = cells[index];
+    if (cell && (FREE_TEXT.includes(name) || !NOTHING.test(cell))) {
       (found[name] ??= new Set()).add(cell);
     }
-  });
+  }
   const typed = {};
   const clashes = {};
   for (const [name, [...values]] of Object.entries(found)) {
@@ -111,16 +103,6 @@ function gather(columns, cells) {
   return { typed, clashes };
 }
 
-function withPostcodeApart({ address = '', postcode }) {
-  const ending = LAST_POSTCODE.exec(address);
-  return ending && !postcode && field.tidyPostcode(ending[1])
-    ? {
-        address: address.slice(0, ending.index).trim().replace(/,$/, ''),
-        postcode: ending[1],
-      }
-    : {};
-}
-
 function describe(name, typed, cause) {
   const heading = HEADINGS[name] ?? HEADINGS.alerts;
   if (typeof typed !== 'string' || !typed) {
@@ -130,8 +112,7 @@ function describe(name, typed, cause) {
   return `${heading} “${typed.slice(0, QUOTED_CHARS)}${cut}”: ${cause}`;
 }
 
-/** The `patient` as far as a row can be read, and its `problems` in words. */
-export function readRow(cells, { columns, rules, monthFirst }) {
+function readRow(cells, { columns, rules, monthFirst }) {
   const { typed: given, clashes } = gather(columns, cells);
   const typed = {
     ...(given.name && splitName(given.name)),
@@ -146,7 +127,7 @@ export function readRow(cells, { columns, rules, monthFirst }) {
   for (const name in rules) {
     const { data, error } = rules[name].safeParse(typed[name]);
     const cause =
-      doubts[name] ?? lostLetters(typed[name]) ?? error?.issues[0].message;
+      doubts[name] ?? damageTo(typed[name]) ?? error?.issues[0].message;
     if (cause) {
       problems.push(describe(name, typed[name], cause));
     } else if (data !== null) {
@@ -154,4 +135,19 @@ export function readRow(cells, { columns, rules, monthFirst }) {
     }
   }
   return { patient, problems };
+}
+
+/**
+ * Gives a function from a row's cells to its `patient`, as far as that can be
+ * read, and its `problems` in words.
+ */
+export function rowReader(allColumns, { today, monthFirst }) {
+  const place = ({ field, header }) =>
+    field === 'address' ? placeInAddress(header) : 0;
+  const columns = allColumns
+    .map((column, index) => ({ ...column, index }))
+    .filter(column => column.field)
+    .sort((a, b) => place(a) - place(b) || a.index - b.index);
+  const rules = rowRules(today);
+  return cells => readRow(cells, { columns, rules, monthFirst });
 }

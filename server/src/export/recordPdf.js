@@ -11,20 +11,24 @@ const LABEL_WIDTH = 125;
 const isShort = value => value.length < 600 && value.split('\n').length < 12;
 
 function addEntry(pdf, { title, facts }, heading) {
-  // Titles go with the first fact, so that none is left at the foot of a page.
-  let above = [heading, title && text(title, TYPE.large)];
-  let gap = heading ? 24 : 16;
-  for (const { label, value } of facts) {
-    const short = isShort(value);
+  const header =
+    title && box(text(`${title}, continued`, TYPE.strong), { padY: 4 });
+  facts.forEach(({ label, value }, at) => {
     const name = text(label, TYPE.quiet);
-    const fact = short ? columns([[name, LABEL_WIDTH], [text(value)]]) : name;
-    pdf.add(stack([...above, fact], 8), { gap });
-    if (!short) {
+    const fact = isShort(value)
+      ? columns([[name, LABEL_WIDTH], [text(value)]])
+      : name;
+    if (at === 0) {
+      // Titles go with the first fact, so that none ends a page.
+      const titled = [heading, title && text(title, TYPE.large), fact];
+      pdf.add(stack(titled, 8), { gap: heading ? 24 : 16 });
+    } else {
+      pdf.add(fact, { gap: 3, header });
+    }
+    if (!isShort(value)) {
       pdf.addRunning(text(value));
     }
-    above = [];
-    gap = 3;
-  }
+  });
 }
 
 /** Everything held about one patient, as the bytes of a PDF. */

@@ -77,10 +77,10 @@ function readTable(bytes) {
   if (!text.trim()) {
     throw new RuleError('empty_file', 'This file is empty.');
   }
-  if (text.includes('\0')) {
+  const { data, errors } = parse(text, separatorOf(text));
+  if (text.includes('\0') && findHeader(data).count < 2) {
     throw notCsv();
   }
-  const { data, errors } = parse(text, separatorOf(text));
   if (errors.length) {
     throw new RuleError(
       'malformed_csv',

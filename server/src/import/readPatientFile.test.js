@@ -52,7 +52,7 @@ test.each([
   ],
   [
     'an address over several columns, and two phones',
-    'Name,DOB,Home phone,Mobile,House no,Street,Town,Postcode\nMrs Siân O’Neill,5.7.48,01632 960123,07700900123,4,Mill Lane,Ludlow,sy81aa',
+    'Name,DOB,Home phone,Mobile,Town,Street,House no,Postcode\nMrs Siân O’Neill,5.7.48,01632 960123,7700900123.0,Ludlow,Mill Lane,4.0,sy81aa',
   ],
   [
     'the postcode inside the address',
@@ -99,6 +99,8 @@ test.each([
     /more cells than the header/,
   ],
   ['"4 Mill Lane, Ludlow"', '', /^Address: Enter an address/],
+  ['Mill Lane', 'Mill\0Lane', /^Address.*control character/],
+  ['Siân', '#REF!', /^First name.*saved an error/],
   ['Siân', 'Si\ufffdn', /letter was lost/],
 ])('with %s as "%s" it names the cause', (right, wrong, cause) => {
   expect(firstRow(FILE.replace(right, wrong)).problems[0]).toMatch(cause);
