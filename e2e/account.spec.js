@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures.js';
+import { screenOf } from './support/screen.js';
 
 test.use({ phoneOptions: { account: null, width: 320 } });
 
@@ -9,13 +10,10 @@ test('a newcomer sets up, signs out and gets it all back, on accessible screens'
   page,
   stack,
 }) => {
-  const tap = name => page.getByRole('button', { name, exact: true }).click();
-  const field = name => page.getByRole('textbox', { name, exact: true });
+  const { tap, field, isOn } = screenOf(page);
 
   async function expectScreen(name) {
-    await expect(
-      page.getByRole('heading', { name, exact: true }),
-    ).toBeVisible();
+    await isOn(name);
     expect(await phone.axe()).toEqual([]);
   }
 
