@@ -1,6 +1,7 @@
 // Notifications that the phone itself shows at a set time.
 //   permission()         'granted', 'denied' or 'undecided'
 //   requestPermission()  asks, and gives the same
+//   openSettings()       shows where the phone lets the user change their answer
 //   scheduled()          [{ id, at }] of those still to come
 //   schedule({ id, at, title, body })
 //                        replaces any with that id; `at` is in ms, in the future
@@ -17,7 +18,7 @@ import notifee, {
   EventType,
   TriggerType,
 } from '@notifee/react-native';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 const ASKED_KEY = 'notificationsAsked';
 
@@ -98,8 +99,9 @@ function watchPresses() {
     listeners.add(listener);
     notifee
       .getInitialNotification()
+      .catch(() => null)
       .then(launch => launch && hear(launch.notification))
-      .finally(deliver);
+      .then(deliver);
     return () => listeners.delete(listener);
   };
 }
@@ -127,11 +129,16 @@ export function createReminders(keyValue) {
       await keyValue.set(ASKED_KEY, 'true');
       return permission();
     },
+    // notifee's own way does nothing on iOS.
+    openSettings: () =>
+      Platform.OS === 'android'
+        ? notifee.openNotificationSettings()
+        : Linking.openSettings(),
     async scheduled() {
       const pending = await notifee.getTriggerNotifications();
-      return pending.map(({ notification, trigger }) => ({
+      return pending.map(({ notification }) => ({
         id: notification.id,
-        at: trigger.timestamp,
+        at: Number(notification.data?.at),
       }));
     },
     schedule,

@@ -6,6 +6,7 @@ import { queryCache } from '../store/state/queryCache.js';
 import { signedIn, signedOut, startFailed } from '../store/state/session.js';
 import { syncChanged } from '../store/state/sync.js';
 import { StorageError, throwStorageError } from '../store/StorageError.js';
+import { clearReminders } from '../store/workflow/visitReminders.js';
 import { openAccount } from './openAccount.js';
 
 // Unlike the keychain, this goes with the app when it is uninstalled.
@@ -54,6 +55,8 @@ export function createRuntime(settings) {
     state.dispatch(signedOut(details));
     await closeAccount();
     state.dispatch(queryCache.util.resetApiState());
+    // One that stays names nobody, and the next start tries again.
+    await clearReminders(device.reminders).catch(() => {});
   }
 
   async function resume() {

@@ -24,6 +24,10 @@ export function memoryReminders(platform) {
       return reminders.status;
     },
 
+    async openSettings() {
+      reminders.settingsOpened = true;
+    },
+
     scheduled: async () =>
       [...reminders.pending.values()].map(({ id, at }) => ({ id, at })),
 

@@ -15,6 +15,9 @@ export const reminders = {
     await permissions.set('reminders', switches.notifications);
     return switches.notifications;
   },
+  async openSettings() {
+    handle.opened.push({ url: 'app-settings:' });
+  },
   async scheduled() {
     const saved = await Promise.all((await pending.keys()).map(pending.get));
     return saved.map(text => JSON.parse(text));

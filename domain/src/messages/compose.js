@@ -3,6 +3,7 @@ import { fillPlaceholders } from './placeholders.js';
 import { recipientsFor } from './recipients.js';
 import { TEMPLATES, wordingOf } from './templates.js';
 
+export const MINUTES_LATE = [10, 15, 20, 30, 45, 60];
 export const USUAL_MINUTES_LATE = 15;
 
 /**

@@ -5,7 +5,7 @@ import { fullName } from '../records/patient.js';
 const TITLE = /^(mr|mrs|ms|miss|mx|dr|rev)\b/i;
 
 // "Ann Price (daughter)" is greeted as Ann, and "Mrs Price" as that.
-function greetingOf(name) {
+export function greetingOf(name) {
   const plain = name.split(/[,(]/)[0].trim() || name;
   return TITLE.test(plain) ? plain : plain.split(/\s+/)[0];
 }

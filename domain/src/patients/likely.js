@@ -1,6 +1,6 @@
 import { addDays, daysBetween } from '../days.js';
 
-const USUAL_RECALL_WEEKS = 6;
+export const USUAL_RECALL_WEEKS = 6;
 
 /** How many weeks this patient goes between visits. */
 export const recallWeeksOf = patient =>

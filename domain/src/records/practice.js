@@ -31,6 +31,8 @@ export const paymentTermsDays = wholeNumber(0, 60);
 
 export const TRAVEL_MINUTES = { min: 0, max: 120 };
 
+export const USUAL_REMINDER_LEAD_MIN = 30;
+
 export const practitioner = z.object({
   displayName: field.personName,
   practiceName: field.personName,
@@ -57,7 +59,9 @@ export const practitioner = z.object({
     15,
   ),
   // Null turns visit reminders off.
-  reminderLeadMin: wholeNumber(0, 1440).nullable().default(30),
+  reminderLeadMin: wholeNumber(0, 1440)
+    .nullable()
+    .default(USUAL_REMINDER_LEAD_MIN),
 });
 
 export const treatment = z.object({

@@ -1,8 +1,4 @@
-import {
-  clashMessage,
-  holdsSlot,
-  isAttended,
-} from '@footround/domain/diary/clashes';
+import { clashMessage, holdsSlot } from '@footround/domain/diary/clashes';
 import { fullName } from '@footround/domain/records/patient';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
@@ -61,7 +57,7 @@ export default function VisitCard({ visit, startable = true }) {
             />
           </Row>
         )}
-        {isAttended(visit) && <PatientAlerts patient={patient} compact />}
+        {holdsSlot(visit) && <PatientAlerts patient={patient} compact />}
       </Tappable>
       {startable && holdsSlot(visit) && (
         <StartButton

@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useCramped } from '../../hooks/useCramped.js';
 import { colors, layout, radius, space, TARGET } from '../../styles/theme.js';
 import Gradient from './Gradient.jsx';
@@ -13,9 +13,13 @@ const INKS = {
   danger: colors.danger,
 };
 
-/** A button: `main`, `secondary`, `quiet` or `danger`. `fill` shares a Row. */
+/**
+ * A button: `main`, `secondary`, `quiet` or `danger`. `fill` shares a Row, and
+ * `detail` is a line under the label that says what it will act on.
+ */
 export default function Button({
   label,
+  detail,
   onPress,
   variant = 'main',
   icon,
@@ -32,6 +36,7 @@ export default function Button({
     <Tappable
       aria-label={label}
       aria-busy={busy}
+      accessibilityHint={detail}
       disabled={Boolean(disabled || busy)}
       onPress={() => onPress()}
       style={[
@@ -49,14 +54,25 @@ export default function Button({
       ) : (
         icon && !cramped && <Icon name={icon} size={20} color={ink} />
       )}
-      <Text
-        variant={compact ? 'label' : 'strong'}
-        color={ink}
-        center
-        style={layout.shrink}
-      >
-        {label}
-      </Text>
+      <View style={layout.shrink}>
+        <Text
+          variant={compact ? 'label' : 'strong'}
+          color={ink}
+          center={!detail}
+        >
+          {label}
+        </Text>
+        {detail ? (
+          <Text
+            variant="small"
+            color={ink}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
+            {detail}
+          </Text>
+        ) : null}
+      </View>
     </Tappable>
   );
 }

@@ -1,8 +1,11 @@
-import { USUAL_MINUTES_LATE } from '@footround/domain/messages/compose';
+import {
+  MINUTES_LATE,
+  USUAL_MINUTES_LATE,
+} from '@footround/domain/messages/compose';
 import { formatDuration } from '../../utils/dates.js';
 import { ChoiceChips } from '../common/index.js';
 
-const OPTIONS = [10, 15, 20, 30, 45, 60].map(value => ({
+const OPTIONS = MINUTES_LATE.map(value => ({
   value,
   label: formatDuration(value),
 }));

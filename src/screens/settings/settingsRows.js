@@ -43,6 +43,12 @@ const messages = [
     title: 'Message templates',
     subtitle: 'The wording of reminders, invoices and advice',
   },
+  {
+    route: 'Reminders',
+    icon: 'bell-outline',
+    title: 'Visit reminders',
+    subtitle: 'A notification for you before each visit',
+  },
 ];
 
 const data = [

@@ -1,24 +1,7 @@
-import { peopleToCall } from '@footround/domain/patients/contacts';
 import { StyleSheet } from 'react-native';
 import { useOpenMaps } from '../../../components/appointments/useOpenMaps.js';
 import { Button, Row } from '../../../components/common/index.js';
-import useCallPatient from '../../../components/patients/useCallPatient.jsx';
-
-export function CallButton({ patient, ...button }) {
-  const call = useCallPatient();
-  return (
-    peopleToCall(patient).length > 0 && (
-      <Button
-        variant="secondary"
-        icon="phone-outline"
-        label="Call"
-        onPress={() => call(patient)}
-        style={styles.button}
-        {...button}
-      />
-    )
-  );
-}
+import CallButton from '../../../components/patients/CallButton.jsx';
 
 export default function ContactButtons({ visit }) {
   const openMaps = useOpenMaps();

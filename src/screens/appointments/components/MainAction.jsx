@@ -2,7 +2,7 @@ import { holdsSlot } from '@footround/domain/diary/clashes';
 import { StyleSheet } from 'react-native';
 import StartButton from '../../../components/appointments/StartButton.jsx';
 import { Button, Row } from '../../../components/common/index.js';
-import { CallButton } from './ContactButtons.jsx';
+import CallButton from '../../../components/patients/CallButton.jsx';
 import { useVisitLinks } from './useVisitLinks.js';
 
 /** The obvious next step for a visit in each status. */
