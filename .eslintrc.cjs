@@ -1,5 +1,6 @@
 const fs = require('node:fs');
 const path = require('node:path');
+const hermesLacks = require('./test/hermes/lacks.cjs');
 
 // Each layer may import only those after it.
 const layers = [
@@ -51,6 +52,27 @@ const zones = [
 
 const tests = ['**/*.test.js', '**/*.test.jsx', '__tests__/**', 'test/**'];
 
+const notOnPhones = {
+  message: 'Hermes lacks this, so it would fail on a phone.',
+};
+const hermesRules = {
+  'no-restricted-globals': [
+    'error',
+    ...hermesLacks.globals.map(name => ({ name, ...notOnPhones })),
+    { name: 'URL', message: 'React Native’s URL only imitates the standard.' },
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...Object.entries(hermesLacks.statics).flatMap(([object, names]) =>
+      names.map(property => ({ object, property, ...notOnPhones })),
+    ),
+    ...[...new Set(Object.values(hermesLacks.methods).flat())].map(
+      property => ({ property, ...notOnPhones }),
+    ),
+  ],
+  'import/no-nodejs-modules': ['error', { allow: ['buffer'] }],
+};
+
 module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
@@ -81,6 +103,11 @@ module.exports = {
       files: ['*.js', '*.jsx'],
       excludedFiles: tests,
       rules: { 'import/no-restricted-paths': ['error', { zones }] },
+    },
+    {
+      files: ['./App.jsx', './index.js', 'src/**', 'domain/**'],
+      excludedFiles: tests,
+      rules: hermesRules,
     },
     {
       files: ['domain/**'],
