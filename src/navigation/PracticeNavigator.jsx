@@ -4,6 +4,7 @@ import { memo } from 'react';
 import SheetHost from '../components/common/SheetHost.jsx';
 import { colors } from '../styles/theme.js';
 import { PushedFrame } from './frames.jsx';
+import { neverReorder } from './neverReorder.js';
 import { screens, services } from './routes/index.js';
 import SyncBanner from './SyncBanner.jsx';
 import TabNavigator from './TabNavigator.jsx';
@@ -29,6 +30,7 @@ function PracticeNavigator() {
           <Stack.Navigator
             screenOptions={{ headerShown: false }}
             screenLayout={screenLayout}
+            UNSTABLE_router={neverReorder}
           >
             <Stack.Screen name="Tabs" component={TabNavigator} />
             {screens.map(screen => (

@@ -13,7 +13,8 @@ export default function TabNavigator() {
     <Tab.Navigator
       tabBar={tabBar}
       screenLayout={screenLayout}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      // No freezeOnBlur: with it, quick taps can leave one tab showing for good.
+      screenOptions={{ headerShown: false }}
     >
       {tabs.map(({ name, component }) => (
         <Tab.Screen key={name} name={name} component={component} />
