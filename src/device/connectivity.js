@@ -2,6 +2,7 @@
 //   subscribe(listener)  calls listener(online) soon, then on each change;
 //                        returns the function that stops it
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 export function createConnectivity(serverUrl) {
   // Left alone, netinfo would probe one of Google's servers.
@@ -13,7 +14,7 @@ export function createConnectivity(serverUrl) {
   return {
     subscribe(listener) {
       let reported = null;
-      return NetInfo.addEventListener(({ isConnected }) => {
+      const stopListening = NetInfo.addEventListener(({ isConnected }) => {
         // null means not yet known, which is no reason to hold a sync back.
         const online = isConnected !== false;
         if (online !== reported) {
@@ -21,6 +22,16 @@ export function createConnectivity(serverUrl) {
           listener(online);
         }
       });
+      // iOS does not report signal that came back while the app was put away.
+      const returns = AppState.addEventListener('change', state => {
+        if (state === 'active') {
+          NetInfo.refresh();
+        }
+      });
+      return () => {
+        stopListening();
+        returns.remove();
+      };
     },
   };
 }
