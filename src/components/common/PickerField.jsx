@@ -24,6 +24,8 @@ function OptionPicker({ label, options, index, onPick, ...props }) {
           key={position}
           label={option.label}
           value={String(position)}
+          // Android takes its type from each item, and iOS from `itemStyle`.
+          style={Platform.OS === 'android' ? styles.option : undefined}
         />
       ))}
     </Picker>

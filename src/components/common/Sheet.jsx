@@ -60,9 +60,10 @@ export default function Sheet({
   const drag = usePanGesture({
     activeOffsetY: 8,
     onUpdate: ({ translationY }) => drop.setValue(Math.max(translationY, 0)),
-    onDeactivate({ translationY, velocityY }) {
+    onDeactivate({ translationY, velocityY, canceled }) {
       settle(drop);
-      if (translationY > CLOSING_DRAG || velocityY > CLOSING_SPEED) {
+      const closes = translationY > CLOSING_DRAG || velocityY > CLOSING_SPEED;
+      if (closes && !canceled) {
         dismiss();
       }
     },

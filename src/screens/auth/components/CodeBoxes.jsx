@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { inputBox } from '../../../components/common/Field.jsx';
 import { Field, Input, Row, Text } from '../../../components/common/index.js';
 import { colors, space } from '../../../styles/theme.js';
@@ -41,7 +41,10 @@ export default function CodeBoxes({ label, length, value, error, onChange }) {
           autoFocus
           caretHidden
           inputMode="numeric"
-          autoComplete="one-time-code"
+          // To Android, a one-time code is one that comes by text message.
+          autoComplete={
+            Platform.OS === 'android' ? 'email-otp' : 'one-time-code'
+          }
           selectionColor={colors.clear}
           selection={{ start: value.length, end: value.length }}
           value={value}
