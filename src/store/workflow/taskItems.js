@@ -1,5 +1,6 @@
 // What each task still has to do, as SQL with its parameters. An item is
-// `{ id, patientId, at }`: its visit or invoice, and the time that orders it.
+// `{ id, patientId, at }`: a visit with its start, or an invoice with its due
+// day and number, which is what orders it.
 import {
   addDays,
   localDay,
@@ -24,7 +25,8 @@ export const TASK_TYPES = [
 ];
 
 const VISITS = 'SELECT id, patientId, start AS at FROM appointments AS item';
-const INVOICES = 'SELECT id, patientId, dueAt AS at FROM invoices AS item';
+const INVOICES = `SELECT id, patientId, printf('%s %09d', dueAt, seq) AS at
+  FROM invoices AS item`;
 const MESSAGED = 'SELECT 1 FROM messages WHERE notSentAt IS NULL';
 const NOT_DELETED =
   'EXISTS (SELECT 1 FROM patients WHERE id = item.patientId AND NOT archived)';
