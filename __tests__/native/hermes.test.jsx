@@ -1,5 +1,4 @@
 import '../../test/hermes/becomeHermes.js';
-import { screen } from '@testing-library/react-native';
 import { choosePatient, chooseStart, today } from '../../test/diarySteps.js';
 import lacks from '../../test/hermes/lacks.cjs';
 import { fillSections, signAndLock } from '../../test/noteSteps.js';

@@ -1,6 +1,7 @@
 // Import this first. It leaves a test file only what a phone's JavaScript has.
 import { getRandomValues } from 'node:crypto';
 import { AbortController, AbortSignal } from 'abort-controller';
+// eslint-disable-next-line @react-native/no-deep-imports -- it has no public name
 import { URL, URLSearchParams } from 'react-native/Libraries/Blob/URL';
 import lacks from './lacks.cjs';
 
