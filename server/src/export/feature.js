@@ -1,6 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 import { dayIn, MINUTE_MS } from '@footround/domain/days';
 import { downloadRequest } from '@footround/domain/downloads';
+import { compressed } from '../http/compressed.js';
 import { HttpError } from '../http/HttpError.js';
 import { jsonBody, readInput } from '../http/input.js';
 import { localLimit } from '../rateLimits/limiters.js';
@@ -56,7 +57,7 @@ function routes({ router, signedIn }, services) {
     });
   }
 
-  router.get('/export', signedIn, (req, res) =>
+  router.get('/export', signedIn, compressed, (req, res) =>
     send(res, { ...req.session, request: { kind: 'export' } }),
   );
 
@@ -69,7 +70,7 @@ function routes({ router, signedIn }, services) {
     res.json({ url: createDownloadLink(services, req.session, request) });
   });
 
-  router.get('/downloads/:token', async (req, res) =>
+  router.get('/downloads/:token', compressed, async (req, res) =>
     send(res, await openDownloadLink(services, req.params.token)),
   );
 }

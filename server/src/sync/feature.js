@@ -1,5 +1,6 @@
 import { LIMITS } from '@footround/domain/limits';
 import { z } from 'zod';
+import { compressed } from '../http/compressed.js';
 import { jsonBody, readInput } from '../http/input.js';
 import { startNewEpochs } from './afterRestore.js';
 import { pull } from './pull.js';
@@ -10,7 +11,7 @@ const batch = z.object({ writes: z.custom(Array.isArray, 'Give a list') });
 
 export const sync = {
   routes({ router, signedIn }, services) {
-    router.get('/sync', signedIn, async (req, res) => {
+    router.get('/sync', signedIn, compressed, async (req, res) => {
       const page = await pull(services, req.session, req.query.since);
       res.type('json').send(page);
     });

@@ -1,3 +1,4 @@
+import { gunzipSync } from 'node:zlib';
 import { DAY_MS, toInstant } from '@footround/domain/days';
 import fc from 'fast-check';
 import { aPatient, aPayment, aWrite } from '../../../test/builders.js';
@@ -153,4 +154,16 @@ test('a pull never skips a write that is slow to commit', async () => {
 
   const pulls = [await meanwhile, await user.pullAll((await meanwhile).cursor)];
   expect(keysOf(recordsOf(pulls))).toEqual(keysOf([slow, quick]));
+});
+
+test('a page travels compressed, for a phone on a poor signal', async () => {
+  const { user, writes } = await practiceWithHistory();
+  const { data: bytes } = await user.http.get('/sync', {
+    headers: { 'Accept-Encoding': 'gzip' },
+    responseType: 'arraybuffer',
+    decompress: false,
+  });
+  const text = gunzipSync(bytes);
+  expect(keysOf(JSON.parse(text).records)).toEqual(keysOf(writes));
+  expect(bytes.length).toBeLessThan(text.length / 3);
 });
