@@ -113,7 +113,10 @@ test('warnings do not refuse, and a double tap books once', async () => {
     /No time to travel from the 15:45 visit/,
   );
 
-  const book = screen.getByRole('button', { name: 'Book visit' });
+  const book = await screen.findByRole('button', {
+    name: 'Book visit',
+    disabled: false,
+  });
   fireEvent.press(book);
   fireEvent.press(book);
   await settle();

@@ -2,6 +2,9 @@ import { localDay } from '@footround/domain/days';
 import { fullName } from '@footround/domain/records/patient';
 import { useRef } from 'react';
 import { View } from 'react-native';
+import { useAfterDoubleTap } from '../../hooks/useAfterDoubleTap.js';
+import { useQuery } from '../../hooks/useQuery.js';
+import { visitById } from '../../store/diary/visits.js';
 import { countOf } from '../../utils/words.js';
 import {
   Button,
@@ -33,7 +36,7 @@ const bookLabel = count => (count > 1 ? `Book ${count} visits` : 'Book visit');
 
 /**
  * Books a visit, from any of `patientId`, `start` (or the `day` to look from),
- * `durationMin`, `address` and `reason`; or edits a `visit` from visitById.
+ * `durationMin`, `address` and `reason`; or edits a stored `visit`.
  * It closes with the saved visit.
  */
 export default function BookingSheet({ visit, close, ...given }) {
@@ -41,8 +44,11 @@ export default function BookingSheet({ visit, close, ...given }) {
     visit ?? given,
   );
   const { control, handleSubmit, setValue, formState } = form;
-  const plan = useBookingPlan(values, visit && [visit, ...visit.following]);
+  const following =
+    useQuery(visitById, visit?.id, { skip: !visit }).data?.following ?? [];
+  const plan = useBookingPlan(values, visit && [visit, ...following]);
   const [first] = plan.visits;
+  const ready = useAfterDoubleTap();
   const body = useRef(null);
   const notices = useRef(null);
   const laterVisits = useRef(null);
@@ -67,6 +73,7 @@ export default function BookingSheet({ visit, close, ...given }) {
       footer={
         <Button
           label={visit ? 'Save changes' : bookLabel(plan.kept.length)}
+          ready={ready}
           busy={save.busy}
           onPress={handleSubmit(checked => save.run(checked, plan.kept))}
         />
@@ -119,13 +126,13 @@ export default function BookingSheet({ visit, close, ...given }) {
         scroll
       />
       {!visit && <RepeatFields form={form} patient={patient} />}
-      {visit?.following.length > 0 && (
+      {following.length > 0 && (
         <FormField
           control={control}
           name="following"
           as={SwitchRow}
           label="Change the following visits too"
-          hint={`${countOf(visit.following.length, 'later visit')} in this series`}
+          hint={`${countOf(following.length, 'later visit')} in this series`}
         />
       )}
       {plan.visits.length > 1 && (

@@ -1,3 +1,4 @@
+import { useAfterDoubleTap } from '../../hooks/useAfterDoubleTap.js';
 import Button from './Button.jsx';
 import Sheet from './Sheet.jsx';
 import Text from './Text.jsx';
@@ -11,6 +12,7 @@ export default function ConfirmSheet({
   danger,
   close,
 }) {
+  const ready = useAfterDoubleTap();
   return (
     <Sheet
       title={title}
@@ -19,6 +21,7 @@ export default function ConfirmSheet({
           <Button
             label={confirmLabel}
             variant={danger ? 'danger' : 'main'}
+            ready={ready}
             onPress={() => close(true)}
           />
           <Button

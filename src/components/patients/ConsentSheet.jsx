@@ -2,6 +2,7 @@ import { consentOf } from '@footround/domain/patients/consent';
 import { fullName } from '@footround/domain/records/patient';
 import { z } from 'zod';
 import { useAction } from '../../hooks/useAction.js';
+import { useAfterDoubleTap } from '../../hooks/useAfterDoubleTap.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useZodForm } from '../../hooks/useZodForm.js';
 import { savePatient } from '../../store/patients/patients.js';
@@ -29,6 +30,7 @@ export default function ConsentSheet({
 }) {
   const standing = consentOf(patient, kind);
   const { title, icon, meaning, without } = CONSENT_WORDS[kind];
+  const ready = useAfterDoubleTap();
   const save = useAction(savePatient);
   const { control, handleSubmit, formState } = useZodForm(schema, {
     consent: freshConsent(!standing.given, useToday()),
@@ -53,6 +55,7 @@ export default function ConsentSheet({
         <Button
           label={standing.given ? 'Withdraw consent' : confirmLabel}
           variant={standing.given ? 'danger' : 'main'}
+          ready={ready}
           busy={save.busy}
           onPress={submit}
         />

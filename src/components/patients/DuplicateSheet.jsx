@@ -1,9 +1,11 @@
+import { useAfterDoubleTap } from '../../hooks/useAfterDoubleTap.js';
 import { formatDate } from '../../utils/dates.js';
 import { Button, ListGroup, Sheet, Text } from '../common/index.js';
 import PatientRow from './PatientRow.jsx';
 
 /** Shows likely duplicates. Closes with `{ existing }`, which is null to save anyway. */
 export default function DuplicateSheet({ matches, canChoose, close }) {
+  const ready = useAfterDoubleTap();
   return (
     <Sheet
       title="Already a patient?"
@@ -11,6 +13,7 @@ export default function DuplicateSheet({ matches, canChoose, close }) {
         <Button
           label="Save as a different person"
           variant="secondary"
+          ready={ready}
           onPress={() => close({ existing: null })}
         />
       }

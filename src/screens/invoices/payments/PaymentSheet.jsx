@@ -73,7 +73,7 @@ export default function PaymentSheet({
               : 'Record'
           }
           busy={take.busy}
-          disabled={!ready}
+          ready={ready}
           onPress={record}
         />
       }

@@ -20,12 +20,13 @@ export default function StepFooter({ main, others = [] }) {
               compact
               style={styles.other}
               {...button}
-              disabled={!ready || main.busy}
+              ready={ready}
+              disabled={main.busy}
             />
           ))}
         </Row>
       )}
-      <Button {...main} disabled={!ready || main.disabled} />
+      <Button {...main} ready={ready} disabled={main.disabled} />
     </>
   );
 }

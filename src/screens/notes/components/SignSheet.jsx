@@ -20,7 +20,7 @@ export default function SignSheet({ session, patient, catalogue, close }) {
         <Button
           label="Lock note"
           icon="lock-check-outline"
-          disabled={!ready}
+          ready={ready}
           onPress={() => close(true)}
         />
       }

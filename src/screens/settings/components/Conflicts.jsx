@@ -20,7 +20,7 @@ export default function Conflicts({ conflicts, catalogue }) {
   const navigation = useNavigation();
   const runtime = useRuntime();
   const { currency } = useMoney();
-  const disabled = !useAfterDoubleTap();
+  const ready = useAfterDoubleTap();
   const settle = useTask((action, id) => runtime.store.act(action, id));
 
   function toCard(conflict) {
@@ -38,12 +38,12 @@ export default function Conflicts({ conflicts, catalogue }) {
         actions={[
           restore && {
             label: restore,
-            disabled,
+            ready,
             onPress: () => settle.run(restoreToPatient, id),
           },
           dismiss && {
             label: dismiss,
-            disabled,
+            ready,
             onPress: () => settle.run(resolveConflict, id),
           },
           {

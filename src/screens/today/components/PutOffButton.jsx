@@ -41,7 +41,7 @@ function PutOffSheet({ task, item, what, close }) {
               {...row}
               subtitle={`Back on ${formatLongDay(addDays(today, days))}`}
               trailing={null}
-              disabled={!ready}
+              ready={ready}
               onPress={() => choose(days)}
             />
           ))}
@@ -54,7 +54,7 @@ function PutOffSheet({ task, item, what, close }) {
           title="Dismiss"
           subtitle="Dealt with another way, or not needed"
           trailing={null}
-          disabled={!ready}
+          ready={ready}
           onPress={choose}
         />
       </ListGroup>

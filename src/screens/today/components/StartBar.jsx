@@ -17,7 +17,7 @@ export default function StartBar({ visit, add }) {
       <StartButton
         visit={visit}
         detail={dotted(formatTime(visit.start), fullName(visit.patient))}
-        disabled={!ready}
+        ready={ready}
         fill
       />
       <IconButton icon="plus" tone="info" style={styles.add} {...add} />

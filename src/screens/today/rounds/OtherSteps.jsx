@@ -46,7 +46,7 @@ function OtherWays({ task, step, onSent }) {
         compact
         icon="check"
         label="Done"
-        disabled={!ready}
+        ready={ready}
         aria-label={`Done: ${name}`}
         style={styles.grow}
         onPress={() => tick.run({ task, item })}

@@ -26,13 +26,14 @@ export default function RoundButton({ step, onSent }) {
       label={CHANNELS[step.channel].action}
       detail={`To ${step.recipient.name}`}
       busy={send.busy}
-      disabled={!ready || sent}
+      ready={ready}
+      disabled={sent}
       onPress={sendStep}
     />
   ) : (
     <Button
       label="Back to Today"
-      disabled={!ready}
+      ready={ready}
       onPress={() => navigation.goBack()}
     />
   );
