@@ -30,6 +30,9 @@ const phoneDoubt = typed =>
 
 /** Why any text cannot be trusted, or null. */
 export function damageTo(typed) {
+  if (typeof typed !== 'string') {
+    return null;
+  }
   if (/#(REF!|VALUE!|NAME\?|DIV\/0!|NUM!|###)/.test(typed)) {
     return 'The spreadsheet saved an error in place of this. Type it again';
   }

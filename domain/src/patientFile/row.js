@@ -112,7 +112,7 @@ function describe(name, typed, cause) {
   return `${heading} “${typed.slice(0, QUOTED_CHARS)}${cut}”: ${cause}`;
 }
 
-function readRow(cells, { columns, rules, monthFirst }) {
+function readRow(cells, { columns, rules, whenBlank, monthFirst }) {
   const { typed: given, clashes } = gather(columns, cells);
   const typed = {
     ...(given.name && splitName(given.name)),
@@ -125,7 +125,8 @@ function readRow(cells, { columns, rules, monthFirst }) {
   const patient = {};
   const problems = clashes.name ? [describe('name', null, clashes.name)] : [];
   for (const name in rules) {
-    const { data, error } = rules[name].safeParse(typed[name]);
+    const { data, error } =
+      name in typed ? rules[name].safeParse(typed[name]) : whenBlank[name];
     const cause =
       doubts[name] ?? damageTo(typed[name]) ?? error?.issues[0].message;
     if (cause) {
@@ -149,5 +150,11 @@ export function rowReader(allColumns, { today, monthFirst }) {
     .filter(column => column.field)
     .sort((a, b) => place(a) - place(b) || a.index - b.index);
   const rules = rowRules(today);
-  return cells => readRow(cells, { columns, rules, monthFirst });
+  const whenBlank = Object.fromEntries(
+    Object.entries(rules).map(([name, rule]) => [
+      name,
+      rule.safeParse(undefined),
+    ]),
+  );
+  return cells => readRow(cells, { columns, rules, whenBlank, monthFirst });
 }

@@ -23,7 +23,11 @@ function parse(typed) {
 }
 
 /** The number as it is stored and dialled, or null if the text is not one. */
-export const tidyPhone = typed => parse(typed)?.number ?? null;
+export function tidyPhone(typed) {
+  // Most need no parsing, which would take a third of an import's time.
+  const plain = (typed ?? '').replace(INVISIBLE, '').replace(/^0/, '+44');
+  return FULL_UK_NUMBER.test(plain) ? plain : (parse(typed)?.number ?? null);
+}
 
 /** The link that dials a number, or null if the text is not one. */
 export function callLink(phone) {

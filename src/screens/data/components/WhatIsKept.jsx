@@ -6,7 +6,7 @@ function pointsOf({ periods, graceUntil, keptUntil }) {
   const years = count => countOf(count, 'year');
   return [
     [
-      `Everything, until ${formatDate(graceUntil)}`,
+      `Your whole practice, until ${formatDate(graceUntil)}`,
       'In case you change your mind. Patients with no note or invoice are then erased.',
     ],
     [
