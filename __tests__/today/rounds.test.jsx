@@ -121,3 +121,15 @@ test('an invoice issued offline waits for its link', async () => {
   await press(SEND);
   expect(await screen.findByText('No invoices left to send')).toBeVisible();
 });
+
+test('a long round is counted in full only once it is opened', async () => {
+  await renderApp({
+    async seed(tx) {
+      const { id: patientId } = await tx.save('patient', aTextablePatient());
+      const unsent = () => anInvoice({ patientId, issuedAt: daysAgo(0) });
+      await tx.saveAll('invoice', Array.from({ length: 22 }, unsent));
+    },
+  });
+  await press('Send invoices, Over 20 unpaid invoices not sent');
+  expect(await screen.findByText('22 unpaid invoices not sent')).toBeVisible();
+});

@@ -139,10 +139,18 @@ test('a backlog is read a page at a time, the oldest first', async () => {
   });
 });
 
+test('nobody is listed for a message until the history has arrived', async () => {
+  const { visit, invoice, read } = await workflowScene();
+  await visit(-1);
+  await invoice();
+  const { lines } = await read(toDo, { limit: 3, partial: true });
+  expect(lines).toMatchObject([{ task: 'unstarted' }]);
+});
+
 test('To do reads only the indexes of unfinished work', async () => {
   const { driver, lines } = await workflowScene();
   const plan = await queryPlan(driver, lines);
   expect(plan).not.toMatch(
-    /SCAN (?!json_each|.*_in_progress|.*_uninvoiced)|_by_start|_by_time/,
+    /SCAN (?!json_each|.subquery|.*_in_progress|.*_uninvoiced)|_by_start|_by_time/,
   );
 });

@@ -3,14 +3,10 @@ import { nextVisitOf } from '@footround/domain/workflow/nextVisit';
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { useBooking } from '../../components/appointments/useBooking.js';
-import VisitCard from '../../components/appointments/VisitCard.jsx';
 import {
-  Card,
-  EmptyState,
   FloatingButton,
   Loaded,
   Screen,
-  SectionTitle,
 } from '../../components/common/index.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useQuery } from '../../hooks/useQuery.js';
@@ -21,6 +17,7 @@ import Greeting from './components/Greeting.jsx';
 import NextVisit from './components/NextVisit.jsx';
 import StartBar from './components/StartBar.jsx';
 import ToDoList from './components/ToDoList.jsx';
+import Visits from './components/Visits.jsx';
 import { useToDo } from './useToDo.js';
 
 export default function TodayScreen() {
@@ -45,34 +42,15 @@ export default function TodayScreen() {
       footer={next && <StartBar visit={next} add={add} />}
     >
       <Greeting visits={visits} now={now} />
-      <Loaded query={query}>
-        {() =>
-          visits.length ? (
-            next && <NextVisit key={next.id} visit={next} now={now} />
-          ) : (
-            <Card flush>
-              <EmptyState
-                icon="calendar-blank-outline"
-                title="No visits today"
-                action={{ label: 'Book', onPress: openBooking }}
-              />
-            </Card>
-          )
-        }
-      </Loaded>
+      {next && <NextVisit key={next.id} visit={next} now={now} />}
       <Counts
         today={today}
         toDo={toDo.data}
         onShowToDo={() => body.current.reveal(toDoList.current)}
       />
-      {visits.length > 0 && <SectionTitle title="Today’s visits" />}
-      {visits.map(visit => (
-        <VisitCard
-          key={visit.id}
-          visit={visit}
-          startable={visit !== next && visit.status === 'in_progress'}
-        />
-      ))}
+      <Loaded query={query}>
+        {() => <Visits visits={visits} next={next} onBook={openBooking} />}
+      </Loaded>
       <View ref={toDoList} collapsable={false}>
         <ToDoList toDo={toDo} today={today} />
       </View>

@@ -116,8 +116,11 @@ export function taskItems(db, task, limit = -1) {
   return db.rows(`SELECT * ${from} ORDER BY at LIMIT ?`, [...params, limit]);
 }
 
-export async function taskCount(db, task) {
+export async function taskCount(db, task, limit = -1) {
   const [from, params] = outstanding(task, db.now());
-  const [{ count }] = await db.rows(`SELECT count(*) AS count ${from}`, params);
+  const [{ count }] = await db.rows(
+    `SELECT count(*) AS count FROM (SELECT 1 ${from} LIMIT ?)`,
+    [...params, limit],
+  );
   return count;
 }

@@ -9,6 +9,9 @@ import {
 import { defineQuery } from '../defineQuery.js';
 import { TASK_TYPES, taskCount, taskItems } from './taskItems.js';
 
+/** A line's count stops just past this, however long its list has grown. */
+export const MOST_COUNTED = 20;
+
 async function visitLines(db, limit) {
   const lines = [];
   let more = false;
@@ -36,7 +39,7 @@ async function visitLines(db, limit) {
 export const toDo = defineQuery(TASK_TYPES, async (db, { limit, partial }) => {
   const { lines, more } = await visitLines(db, limit);
   for (const task of partial ? [] : GROUP_TASKS) {
-    const count = await taskCount(db, task);
+    const count = await taskCount(db, task, MOST_COUNTED + 1);
     if (count) {
       lines.push({ task, count });
     }

@@ -10,6 +10,7 @@ import {
   Row,
   SectionTitle,
 } from '../../../components/common/index.js';
+import { MOST_COUNTED } from '../../../store/workflow/toDo.js';
 import { space } from '../../../styles/theme.js';
 import { dotted } from '../../../utils/words.js';
 import { TASKS } from '../taskWords.js';
@@ -21,7 +22,7 @@ function Line({ line, today }) {
   const { title, icon, tone, summary, opens } = TASKS[task];
   const subtitle = item
     ? dotted(name, formatStart(item.at, today))
-    : summary(count);
+    : summary(count > MOST_COUNTED ? `Over ${MOST_COUNTED}` : count);
   return (
     <Row gap="none" style={styles.line}>
       <ListRow
