@@ -16,7 +16,7 @@ import {
   reversePayment,
 } from '../../src/store/invoices/paymentActions.js';
 import { takings } from '../../src/store/invoices/takings.js';
-import { aPatient } from '../../test/builders.js';
+import { aPatient, aPayment } from '../../test/builders.js';
 import { invoiceScene } from '../../test/invoiceScene.js';
 import { queryPlan } from '../../test/queryPlan.js';
 import { inEachZone, setZone } from '../../test/timeZones.js';
@@ -90,6 +90,13 @@ describe('takings', () => {
         200, 200,
       ]);
       expect(await taken('month', '2027-04')).toBe(1200);
+    });
+
+    test('a payment from elsewhere counts on its day in the practice’s zone', async () => {
+      const at = '2027-04-05T23:30:00Z';
+      await scene.save('payment', aPayment({ invoiceId: invoice.id, at }));
+      expect(await taken('day', '2027-04-06')).toBe(2000);
+      expect(await taken('taxYear', '2027')).toBe(2000);
     });
 
     test('a payment erased in another time zone comes off the day it went on', async () => {

@@ -1,11 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { voidInvoice } from '../../src/store/invoices/invoiceActions.js';
-import {
-  anAppointment,
-  anInvoice,
-  aPayment,
-  aWrite,
-} from '../../test/builders.js';
+import { recordPayment } from '../../src/store/invoices/paymentActions.js';
+import { anInvoice, aWrite } from '../../test/builders.js';
 import {
   daysAgo,
   expectHeadline,
@@ -101,25 +97,45 @@ test('a resent cash payment and a card payment delivered twice each count once',
   expectHeadline(/^Taken.*, £30.00$/);
 });
 
-test('a visit invoiced on two phones says so, and its money goes to the one kept', async () => {
-  await openInvoices({
-    async seed(tx, invoice, patient) {
-      const { id: appointmentId } = await tx.save(
-        'appointment',
-        anAppointment({ patientId: patient.id }),
-      );
-      await invoice({ appointmentId });
-      const { id: invoiceId } = await invoice({ appointmentId });
-      await tx.save('payment', aPayment({ invoiceId }));
-    },
+test('the QR code warns while its link still asks for the old balance', async () => {
+  const app = await openInvoice();
+  const { invoiceId } = app.seeded;
+  await app.setOnline(false);
+  await app.act(recordPayment, {
+    invoiceId,
+    tender: 'cash',
+    amountMinor: 2000,
   });
-  await press(/FH-0002/);
-  expectShown('This visit was invoiced twice');
-  await press('Void invoice');
-  await press('Invoiced twice', 'radio');
-  await press('Move to FH-0001', 'radio');
-  await press('Void FH-0002');
-  expect(screen.getByRole('heading', { name: 'FH-0001' })).toBeOnTheScreen();
-  expectHeadline('Outstanding, £35.00');
-  expect(screen.queryByText('This visit was invoiced twice')).toBeNull();
+  await press(/Show QR code/);
+  expectShown(/still asks for the old amount/);
+
+  await app.setOnline(true);
+  await app.sync();
+  expect(screen.queryByText(/still asks for the old amount/)).toBeNull();
+});
+
+test('a card refund shows on its invoice while on its way, and by its amount if it fails', async () => {
+  const app = await openInvoice();
+  const { invoiceId, patient } = app.seeded;
+  await app.backend.cards.pay(app.account, invoiceId, 7500);
+  app.account.amend('invoice', invoiceId, { refundingMinor: 2000 });
+  await app.sync();
+  expectShown('£20.00 is on its way back to the card');
+  expect(screen.queryByText(/^Give back/)).toBeNull();
+
+  app.account.amend('invoice', invoiceId, { refundingMinor: 0 });
+  await app.account.push([
+    aWrite('conflict', {
+      id: 'failed',
+      kind: 'refundFailed',
+      patientId: patient.id,
+      recordId: invoiceId,
+      lost: '{"amountMinor":2000}',
+      at: new Date().toISOString(),
+    }),
+  ]);
+  await app.sync();
+  expectShown('Give back £20');
+  await press('Review');
+  expectShown(/^£20.00 has not gone back/);
 });

@@ -1,6 +1,6 @@
 export const CURRENCY_SYMBOLS = { GBP: '£', EUR: '€' };
 
-const AMOUNT = /^(\d{1,3}(?:,\d{3})+|\d*)(?:[.,](\d{0,2}))?$/;
+const AMOUNT = /^([1-9]\d{0,2}(?:,\d{3})+|\d*)(?:[.,](\d{0,2}))?$/;
 
 /** Minor units from an amount as people type it, or null if it is unclear. */
 export function parseMoney(text) {

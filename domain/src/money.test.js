@@ -12,6 +12,7 @@ test.each([
   ['', null],
   ['£', null],
   ['1.250', null],
+  ['0,500', null],
   ['-5', null],
   ['1e3', null],
 ])('%j is read as %j', (typed, minor) => {

@@ -70,6 +70,7 @@ export function memoryCards({ url, answer, refusal }) {
         invoiceId: payment.invoiceId,
         amountMinor: -amountMinor,
         reversesId: id,
+        reversalKind: 'refund',
         reason: asked.reason,
       });
     }

@@ -15,6 +15,10 @@ export function settlement(invoice, payments) {
 export const balanceOf = invoice =>
   (invoice.status === 'void' ? 0 : invoice.totalMinor) - invoice.paidMinor;
 
+/** What is owed back, and is not already on its way to a card. */
+export const toGiveBack = invoice =>
+  Math.max(-balanceOf(invoice) - invoice.refundingMinor, 0);
+
 export const isUnpaid = invoice => invoice.status === 'issued';
 
 export const isOverdue = (invoice, today) =>

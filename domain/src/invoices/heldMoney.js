@@ -13,11 +13,16 @@ export const heldPayments = payments =>
 export const heldByHand = payments =>
   heldPayments(payments).filter(payment => payment.method !== 'card');
 
+const later = (a, b) => (a > b ? a : b);
+
 /**
  * The payment that takes back `amountMinor` of another. A refund counts when
  * it is made. A mistake or a move cancels the money on the day it was counted.
  */
-export const reversalOf = (payment, { kind, amountMinor, reason, at }) => ({
+export const reversalOf = (
+  payment,
+  { kind, amountMinor, reason, at, takenOn },
+) => ({
   invoiceId: payment.invoiceId,
   method: payment.method,
   via: payment.via,
@@ -25,5 +30,7 @@ export const reversalOf = (payment, { kind, amountMinor, reason, at }) => ({
   reversalKind: kind,
   amountMinor: -amountMinor,
   reason,
-  at: kind === 'refund' && at > payment.at ? at : payment.at,
+  at: kind === 'refund' ? later(at, payment.at) : payment.at,
+  takenOn:
+    kind === 'refund' ? later(takenOn, payment.takenOn) : payment.takenOn,
 });

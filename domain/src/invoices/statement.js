@@ -1,9 +1,8 @@
 // What an invoice shows, worked out once for the screen, the PDF and the page.
 import moment from 'moment';
-import { localDay } from '../days.js';
 import { formatMoney } from '../money.js';
 import { balanceOf, isOverdue, isUnpaid } from './balance.js';
-import { tenderOf, TENDERS } from './tenders.js';
+import { paymentName } from './tenders.js';
 import { invoiceTotals } from './totals.js';
 
 /** 0.175 → "17.5%". */
@@ -39,14 +38,6 @@ export function totalRows(invoice, currency) {
   ]
     .filter(Boolean)
     .map(row => figure(currency, ...row));
-}
-
-function paymentLabel(payment) {
-  const { name } = TENDERS[tenderOf(payment)];
-  if (!payment.reversesId) {
-    return name;
-  }
-  return payment.method === 'card' ? 'Refund to card' : `${name} reversed`;
 }
 
 const oldestFirst = (a, b) =>
@@ -92,17 +83,10 @@ export function bankDetails(practice, reference) {
 
 /**
  * `state` is draft, due, partPaid, paid or void. Each of `totals`, `payments`
- * and `balance` has `{ key, label, amountMinor, amount }`. `dayOf(time)` says
- * which day a time falls on. It holds nothing that a payer may not see: the
- * reasons for a void or a reversal are the practitioner's own.
+ * and `balance` has `{ key, label, amountMinor, amount }`. It holds nothing that
+ * a payer may not see: the reasons for a void or a reversal stay out.
  */
-export function invoiceStatement({
-  invoice,
-  payments,
-  practice,
-  today,
-  dayOf = localDay,
-}) {
+export function invoiceStatement({ invoice, payments, practice, today }) {
   const currency = invoice.currency ?? practice.currency;
   const owedMinor = balanceOf(invoice);
   const balanceLabel = owedMinor < 0 ? 'Owed back' : 'Balance due';
@@ -123,8 +107,8 @@ export function invoiceStatement({
     })),
     totals: totalRows(invoice, currency),
     payments: [...payments].sort(oldestFirst).map(each => ({
-      ...figure(currency, each.id, paymentLabel(each), each.amountMinor),
-      on: longDate(dayOf(each.at)),
+      ...figure(currency, each.id, paymentName(each), each.amountMinor),
+      on: longDate(each.takenOn),
     })),
     balance: figure(currency, 'balance', balanceLabel, Math.abs(owedMinor)),
     owedBack: owedMinor < 0,

@@ -36,3 +36,18 @@ export const MANUAL_TENDERS = Object.keys(TENDERS).filter(
 );
 
 export const tenderOf = payment => payment.via ?? payment.method;
+
+const REVERSED_AS = {
+  refund: 'refunded',
+  mistake: 'reversed',
+  moved: 'moved to another invoice',
+};
+
+/** "Cash", "Cheque refunded": the same on the phone, the PDF and the page. */
+export function paymentName(payment) {
+  const { name } = TENDERS[tenderOf(payment)];
+  if (payment.reversesId) {
+    return `${name} ${REVERSED_AS[payment.reversalKind ?? 'mistake']}`;
+  }
+  return payment.releasedById ? `${name} moved from a void invoice` : name;
+}

@@ -62,10 +62,10 @@ export async function loadRelated(writes, find, practitionerId) {
   // A write may omit a parent that its stored version names.
   await loadEach(parents());
 
-  if (ofType('invoice').length) {
+  if (ofType('invoice').length || ofType('payment').length) {
     await load('practitioner', 'id', [practitionerId]);
-    await load('invoice', 'number', valuesOf('invoice', 'number'));
   }
+  await load('invoice', 'number', valuesOf('invoice', 'number'));
 
   const paidInvoiceIds = valuesOf('payment', 'invoiceId').filter(id =>
     isSearchable('id', id),
@@ -89,7 +89,11 @@ export async function loadRelated(writes, find, practitionerId) {
   const leavingIds = ofType('patient')
     .filter(write => write.data?.archived)
     .map(write => write.id);
-  await load('invoice', 'patientId', leavingIds);
+  // Another phone's copy of the same void invoice is among its patient's.
+  const correctedIds = ofType('invoice')
+    .filter(({ data }) => data?.correctsId && !data.appointmentId)
+    .map(({ data }) => data.patientId);
+  await load('invoice', 'patientId', [...leavingIds, ...correctedIds]);
   await load('appointment', 'patientId', leavingIds);
 
   return [...found.values()];

@@ -3,6 +3,7 @@ import { TYPE_NAMES } from '../records/types.js';
 import { RuleError } from '../RuleError.js';
 import { applyWrite } from './applyWrite.js';
 import { deriveFrom, settleDeletions } from './derive.js';
+import { reportDoubles } from './doubles.js';
 import { loadRelated } from './loadRelated.js';
 import { settleNumbers } from './numbering.js';
 import { rejection, withStoredCopy } from './results.js';
@@ -67,6 +68,9 @@ function mergeBatch(records, writes, context) {
     deriveFrom(set, taken);
     if (!context.onPhone) {
       settleDeletions(set, taken, context.now);
+      reportDoubles(set, taken, (id, kind) =>
+        addConflict(set, context, { type: 'invoice', id }, kind, {}),
+      );
     }
   }
 

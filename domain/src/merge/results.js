@@ -7,6 +7,7 @@ const ADJUSTABLE = {
   practitioner: ['nextInvoiceSeq', 'currency'],
   note: ['addenda', 'lockedAt'],
   invoice: ['number'],
+  payment: ['takenOn'],
 };
 
 export function rejection({ type, id }, code, reason) {

@@ -103,9 +103,9 @@ const recommendationEntry = (advised, { date }) =>
     ['Shared', date(advised.sharedAt)],
   ]);
 
-function invoiceEntry(invoice, { history, practice, today, dayOf }) {
+function invoiceEntry(invoice, { history, practice, today }) {
   const payments = history.payment.filter(of => of.invoiceId === invoice.id);
-  const shown = invoiceStatement({ invoice, payments, practice, today, dayOf });
+  const shown = invoiceStatement({ invoice, payments, practice, today });
   const items = shown.lines.map(
     line => `${line.qty} × ${line.description}: ${line.amount}`,
   );
@@ -141,10 +141,9 @@ export function wholeRecord(patient, history, { practice, catalogue, today }) {
     timeZone,
     timeStyle: 'short',
   });
-  const dayOf = at => dayIn(timeZone, at);
-  const date = at => at && longDate(dayOf(at));
+  const date = at => at && longDate(dayIn(timeZone, at));
   const time = at => at && `${date(at)} at ${clock.format(new Date(at))}`;
-  const context = { history, practice, catalogue, today, dayOf, date, time };
+  const context = { history, practice, catalogue, today, date, time };
 
   const starts = new Map(history.appointment.map(of => [of.id, of.start]));
   const notes = history.note.map(note => ({

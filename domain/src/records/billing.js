@@ -64,6 +64,8 @@ export const payment = z.object({
   method: field.oneOf(['card', 'cash', 'transfer']),
   via: optional(field.oneOf(['cheque', 'reader'])),
   at: field.instant,
+  // The day it counts on wherever it is shown. The merge fills it in if need be.
+  takenOn: optional(field.day),
   providerRef: optional(text(LIMITS.line)),
   // Card money that came when some or all of it was no longer owed.
   late: optional(field.oneOf(['afterVoid', 'afterPayment'])),

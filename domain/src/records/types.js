@@ -49,6 +49,8 @@ export const RECORD_TYPES = {
     parents: ofVisit,
     owned: {
       paidMinor: 0,
+      // Card refunds that the gateway has yet to finish.
+      refundingMinor: 0,
       numberConfirmed: false,
       paymentLinkUrl: null,
       paymentRef: null,

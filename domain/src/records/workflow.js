@@ -40,6 +40,8 @@ export const conflict = z.object({
     'noteText',
     'renumbered',
     'invoiceReplaced',
+    'invoicedTwice',
+    'paidTwice',
     // Made by the server, when a card refund fails after it was accepted.
     'refundFailed',
   ]),

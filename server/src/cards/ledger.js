@@ -1,6 +1,7 @@
 // Turns what the gateway reports into the practice's records.
 import { randomUUID } from 'node:crypto';
 import { toInstant } from '@footround/domain/days';
+import { sumOf } from '@footround/domain/invoices/balance';
 import { lateness } from '@footround/domain/invoices/cards';
 
 async function save({ now }, account, type, id, { at, ...fields }) {
@@ -38,6 +39,7 @@ async function enterRefund(services, account, invoice, reversesId, refund) {
       amountMinor: -amountMinor,
       at,
       reversesId,
+      reversalKind: 'refund',
       reason: JSON.parse(asked?.reason ?? null),
     });
   } else if (asked?.state === 'pending') {
@@ -66,4 +68,15 @@ export async function enterMoney(services, account, invoice, attempt, found) {
       await enterRefund(services, account, invoice, paymentId, refund);
     }
   }
+  await enterRefunding(account, invoice.id);
+}
+
+/** Puts on an invoice how much is on its way back to cards, for phones to show. */
+export async function enterRefunding(account, invoiceId) {
+  const { db, practitionerId } = account;
+  const attempts = db('cardAttempts').where({ practitionerId, invoiceId });
+  const refunds = await db('cardRefunds')
+    .where({ state: 'pending' })
+    .whereIn('attemptId', attempts.select('id'));
+  await account.amend('invoice', invoiceId, { refundingMinor: sumOf(refunds) });
 }

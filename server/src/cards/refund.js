@@ -6,6 +6,7 @@ import { gatewayOf } from './accounts.js';
 import { attemptRow } from './attempts.js';
 import { ifGatewayFails } from './GatewayError.js';
 import { gatewayId } from './hyperswitch.js';
+import { enterRefunding } from './ledger.js';
 import { pendingRefunds, reconcile } from './reconcile.js';
 
 const REFUSALS = {
@@ -69,6 +70,7 @@ const reserve = ({ records, now }, practitionerId, payment, id, asked) =>
     await attemptRow(db, { practitionerId, id: attemptId }).update({
       checkAt: now(),
     });
+    await enterRefunding(account, invoiceId);
     return refund;
   });
 

@@ -16,6 +16,7 @@ async function refund(body, { id } = payment, { phone } = scene.practice) {
   return data.status ?? data.error.code;
 }
 const paidMinor = async () => (await scene.invoice.data()).paidMinor;
+const refundingMinor = async () => (await scene.invoice.data()).refundingMinor;
 const atGateway = () => [...scene.merchant.refunds.values()];
 
 test('a refund goes back through the gateway, as a reversing payment', async () => {
@@ -69,8 +70,10 @@ test('a pending refund is set aside, and recorded when it succeeds', async () =>
   expect(await refund({ reason: 'Goodwill' })).toBe('pending');
   expect(await refund()).toBe('over_reversed');
   expect(await paidMinor()).toBe(5500);
+  expect(await refundingMinor()).toBe(5500);
   atGateway()[0].status = 'succeeded';
   await scene.wait();
+  expect(await refundingMinor()).toBe(0);
   expect(await scene.invoice.payments()).toContainEqual(
     expect.objectContaining({ amountMinor: -5500, reason: 'Goodwill' }),
   );
@@ -91,7 +94,7 @@ test('a refund that fails later is put in front of the practitioner, once', asyn
   atGateway()[0].status = 'failed';
   await scene.wait();
   await scene.notify(atGateway()[0].refund_id, 'refund_failed');
-  expect(await paidMinor()).toBe(5500);
+  expect([await paidMinor(), await refundingMinor()]).toEqual([5500, 0]);
   expect(await scene.practice.phone.all('conflict')).toMatchObject([
     {
       kind: 'refundFailed',

@@ -34,7 +34,7 @@ const INVOICE_COLUMNS = {
 };
 
 const PAYMENT_COLUMNS = {
-  Date: payment => payment.day,
+  Date: payment => payment.takenOn,
   Invoice: ({ invoice }) => invoice.number,
   Patient: ({ invoice }) => invoice.patientName,
   Method: payment => TENDERS[tenderOf(payment)].name,
@@ -79,18 +79,16 @@ async function* invoiceRows(account, range) {
   }
 }
 
-async function* paymentRows(account, range, timeZone) {
+async function* paymentRows(account, range) {
   for await (const page of recordPages(account, 'payment')) {
-    const payments = page
-      .map(payment => ({ ...payment, day: dayIn(timeZone, payment.at) }))
-      .filter(payment => isWithin(payment.day, range));
+    const payments = page.filter(payment => isWithin(payment.takenOn, range));
     const ids = payments.map(payment => payment.invoiceId);
     const found = await account.find('invoice', 'id', ids);
     const invoices = new Map(found.map(({ id, data }) => [id, data]));
     for (const payment of payments) {
       const invoice = invoices.get(payment.invoiceId);
       yield {
-        order: `${payment.at} ${payment.reversesId ? 1 : 0}`,
+        order: `${payment.takenOn} ${payment.at} ${payment.reversesId ? 1 : 0}`,
         cells: cellsOf(PAYMENT_COLUMNS, { ...payment, invoice }),
       };
     }

@@ -43,13 +43,11 @@ export async function statementOf({ records, now }, { practice, invoice }) {
   const payments = await records
     .read(practice.id)
     .where('payment', 'invoiceId', invoice.id);
-  const dayOf = time => dayIn(practice.timeZone, time);
   return invoiceStatement({
     // A payment may have come in since the invoice was read.
     invoice: { ...invoice, ...settlement(invoice, payments) },
     payments,
     practice,
-    today: dayOf(now()),
-    dayOf,
+    today: dayIn(practice.timeZone, now()),
   });
 }

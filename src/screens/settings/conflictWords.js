@@ -77,7 +77,19 @@ const WORDS = {
     dismiss: 'Got it',
     open: toInvoice(conflict),
   }),
-  refundFailed: (conflict, currency) => ({
+  invoicedTwice: conflict => ({
+    title: 'Invoiced twice',
+    body: 'Two phones each issued an invoice for the same work. Void one of them, or it counts twice.',
+    dismiss: 'Keep both',
+    open: toInvoice(conflict),
+  }),
+  paidTwice: conflict => ({
+    title: 'A payment came that wasn’t owed',
+    body: `${conflict.invoice?.number ?? 'The invoice'} was already paid or void. Reverse a payment that was recorded twice, or give the money back.`,
+    dismiss: 'Got it',
+    open: toInvoice(conflict),
+  }),
+  refundFailed: (conflict, { currency }) => ({
     title: 'A card refund didn’t go through',
     body: `${formatMoney(conflict.lost.amountMinor, currency)} has not gone back to the card. Open the invoice to try again.`,
     dismiss: 'Got it',

@@ -5,8 +5,11 @@ import { defineQuery } from '../defineQuery.js';
 import {
   invoiceForVisit,
   mustGet,
+  openConflictsOf,
   paymentsOf,
   replacementOf,
+  twinOf,
+  withUnsentPayments,
 } from './lookups.js';
 
 const BILLING = ['invoice', 'payment', 'patient', 'appointment'];
@@ -21,18 +24,9 @@ async function renumberingOf(db, invoiceId) {
     : null;
 }
 
-// Two phones with no signal can each invoice the same visit.
-async function twinOf(db, { id, appointmentId }) {
-  const ofVisit = await db.records(
-    'SELECT data FROM invoices WHERE appointmentId = ? AND id <> ?',
-    [appointmentId, id],
-  );
-  return ofVisit.find(each => ['issued', 'paid'].includes(each.status)) ?? null;
-}
-
 /** An invoice with all that its screen shows, or null. */
 export const invoiceDetails = defineQuery(
-  [...BILLING, 'conflict'],
+  [...BILLING, 'conflict', 'outbox'],
   async (db, invoiceId) => {
     const invoice = await db.get('invoice', invoiceId);
     if (!invoice) {
@@ -51,7 +45,9 @@ export const invoiceDetails = defineQuery(
       renumbering: await renumberingOf(db, invoiceId),
       corrects: await db.get('invoice', invoice.correctsId),
       replacement: isVoid ? await replacementOf(db, invoice) : null,
-      twin: isVoid ? null : await twinOf(db, invoice),
+      twin: await twinOf(db, invoice),
+      conflicts: await openConflictsOf(db, [invoiceId]),
+      paymentWaiting: (await withUnsentPayments(db, [invoiceId])).size > 0,
     };
   },
 );

@@ -1,8 +1,10 @@
 import { localDay, toInstant } from '@footround/domain/days';
 import { balanceOf } from '@footround/domain/invoices/balance';
 import { correctionOf, priced } from '@footround/domain/invoices/drafting';
+import { stands } from '@footround/domain/invoices/twins';
 import { RuleError } from '@footround/domain/RuleError';
-import { mustGet, replacementOf } from './lookups.js';
+import { resolveMendedDoubles } from './doubles.js';
+import { mustGet, replacementOf, twinOf } from './lookups.js';
 import { moveMoney, recordPayment, releaseMoney } from './paymentActions.js';
 
 async function assertStillDraft(tx, draft) {
@@ -87,11 +89,11 @@ export async function makeCorrectedCopy(tx, invoiceId) {
 
 /**
  * `money` says what became of what it holds: 'refund', 'mistake' (never
- * received) or 'moved' to the copy that is returned, once that is issued.
+ * received) or 'moved' to the twin or copy that is returned, once issued.
  */
 export async function voidInvoice(tx, { invoiceId, reason, money }) {
-  const { status } = await mustGet(tx, 'invoice', invoiceId);
-  if (status === 'draft' || status === 'void') {
+  const invoice = await mustGet(tx, 'invoice', invoiceId);
+  if (!stands(invoice)) {
     throw new RuleError('final', 'Only an issued invoice can be voided.');
   }
   await tx.save('invoice', {
@@ -100,8 +102,10 @@ export async function voidInvoice(tx, { invoiceId, reason, money }) {
     voidReason: reason,
     voidedAt: toInstant(tx.now()),
   });
+  const twin = await twinOf(tx, invoice);
+  await resolveMendedDoubles(tx, [invoiceId, twin?.id]);
   if (money === 'moved') {
-    const copy = await makeCorrectedCopy(tx, invoiceId);
+    const copy = twin ?? (await makeCorrectedCopy(tx, invoiceId));
     if (copy.status !== 'draft') {
       await moveMoney(tx, { fromId: invoiceId, toId: copy.id });
     }

@@ -1,7 +1,9 @@
 // Reads that both the actions and the queries make.
 import { linesFor, newDraft } from '@footround/domain/invoices/drafting';
+import { twinAmong } from '@footround/domain/invoices/twins';
 import { RuleError } from '@footround/domain/RuleError';
 import { treatments } from '../practice/treatments.js';
+import { LIST } from '../tables.js';
 
 export async function mustGet(db, type, id) {
   const record = await db.get(type, id);
@@ -54,4 +56,28 @@ export async function replacementOf(db, invoice) {
   );
   const visit = await db.get('appointment', invoice.appointmentId);
   return copy ?? db.get('invoice', visit?.invoiceId);
+}
+
+export async function twinOf(db, invoice) {
+  const related = await db.records(
+    'SELECT data FROM invoices WHERE appointmentId = ? OR correctsId = ?',
+    [invoice.appointmentId, invoice.correctsId],
+  );
+  return twinAmong(related, invoice);
+}
+
+export const openConflictsOf = (db, invoiceIds) =>
+  db.records(
+    `SELECT data FROM conflicts WHERE resolved = 0 AND recordId IN ${LIST}`,
+    [JSON.stringify(invoiceIds)],
+  );
+
+/** Those of these invoices whose link still shows an old balance, as a Set. */
+export async function withUnsentPayments(db, invoiceIds) {
+  const rows = await db.rows(
+    `SELECT invoiceId FROM payments WHERE invoiceId IN ${LIST} AND EXISTS
+       (SELECT 1 FROM outbox WHERE type = 'payment' AND id = payments.id)`,
+    [JSON.stringify(invoiceIds)],
+  );
+  return new Set(rows.map(row => row.invoiceId));
 }

@@ -3,10 +3,13 @@ import { heldByHand, reversalOf } from '@footround/domain/invoices/heldMoney';
 import { TENDERS } from '@footround/domain/invoices/tenders';
 import { RuleError } from '@footround/domain/RuleError';
 import { toDate } from '../../utils/dates.js';
+import { resolveMendedDoubles } from './doubles.js';
 import { mustGet, paymentsOf } from './lookups.js';
 
-const instantOn = (day, now) =>
-  toInstant(!day || day === localDay(now) ? now : toDate(day));
+const dated = (now, day = localDay(now)) => ({
+  at: toInstant(day === localDay(now) ? now : toDate(day)),
+  takenOn: day,
+});
 
 const savePayment = (tx, payment) =>
   tx.save('payment', { ...payment, recordedAt: toInstant(tx.now()) });
@@ -34,7 +37,7 @@ export async function recordPayment(tx, { id, invoiceId, ...taken }) {
       amountMinor: taken.amountMinor,
       method,
       via,
-      at: instantOn(taken.day, tx.now()),
+      ...dated(tx.now(), taken.day),
     })
   );
 }
@@ -42,11 +45,12 @@ export async function recordPayment(tx, { id, invoiceId, ...taken }) {
 /** Takes back `amountMinor` of a payment, as a `kind` of 'refund' or 'mistake'. */
 export async function reversePayment(tx, { id, paymentId, day, ...details }) {
   const payment = await mustGet(tx, 'payment', paymentId);
-  const at = instantOn(day, tx.now());
-  return (
+  const reversal = reversalOf(payment, { ...details, ...dated(tx.now(), day) });
+  const saved =
     (await tx.get('payment', id)) ??
-    savePayment(tx, { id, ...reversalOf(payment, { ...details, at }) })
-  );
+    (await savePayment(tx, { id, ...reversal }));
+  await resolveMendedDoubles(tx, [payment.invoiceId]);
+  return saved;
 }
 
 /** Reverses all that an invoice holds, online cards apart. Gives the reversals. */
@@ -71,13 +75,14 @@ export async function moveMoney(tx, { fromId, toId }) {
     // Not by number: the copy's may yet change, and a payment never does.
     reason: 'Moved to the corrected invoice',
   });
-  for (const { id, amountMinor, method, via, at } of reversals) {
+  for (const { id, amountMinor, method, via, at, takenOn } of reversals) {
     await savePayment(tx, {
       invoiceId: to.id,
       amountMinor: -amountMinor,
       method,
       via,
       at,
+      takenOn,
       releasedById: id,
     });
   }

@@ -2,18 +2,9 @@ import { composeMessage } from '@footround/domain/messages/compose';
 import { TEMPLATE_KINDS } from '@footround/domain/messages/templates';
 import { RuleError } from '@footround/domain/RuleError';
 import { defineQuery } from '../defineQuery.js';
-import { LIST } from '../tables.js';
+import { withUnsentPayments } from '../invoices/lookups.js';
 
 const ABOUT_TYPES = ['appointment', 'invoice', 'recommendation'];
-
-async function invoicesWithUnsentPayments(db, invoiceIds) {
-  const rows = await db.rows(
-    `SELECT invoiceId FROM payments WHERE invoiceId IN ${LIST} AND EXISTS
-       (SELECT 1 FROM outbox WHERE type = 'payment' AND id = payments.id)`,
-    [JSON.stringify(invoiceIds)],
-  );
-  return new Set(rows.map(row => row.invoiceId));
-}
 
 async function namedRecords(db, type, abouts) {
   const ids = abouts.flatMap(about => about[`${type}Id`] ?? []);
@@ -38,10 +29,7 @@ export const readyMessages = defineQuery(
     }
     const practice = await db.practice();
     const templates = await db.byId('messageTemplate', TEMPLATE_KINDS);
-    const unsynced = await invoicesWithUnsentPayments(
-      db,
-      Object.keys(records.invoice),
-    );
+    const unsynced = await withUnsentPayments(db, Object.keys(records.invoice));
     return abouts.map(about =>
       composeMessage(about, {
         practice,

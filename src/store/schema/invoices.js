@@ -37,13 +37,16 @@ export default [
   'CREATE INDEX invoices_owing ON invoices (patientId, balanceMinor) WHERE balanceMinor > 0',
   'CREATE INDEX invoices_owed_back ON invoices (patientId, balanceMinor) WHERE balanceMinor < 0',
   'CREATE INDEX invoices_correcting ON invoices (correctsId) WHERE correctsId IS NOT NULL',
-  recordTable(
-    'payments',
-    ['invoiceId', 'amountMinor', 'method', 'via', 'at'],
-    ['takenOn TEXT'],
-  ),
+  recordTable('payments', [
+    'invoiceId',
+    'amountMinor',
+    'method',
+    'via',
+    'at',
+    'takenOn',
+  ]),
   'CREATE INDEX payments_by_invoice ON payments (invoiceId)',
-  'CREATE INDEX payments_by_day ON payments (takenOn) WHERE takenOn IS NOT NULL',
+  'CREATE INDEX payments_by_day ON payments (takenOn)',
   "CREATE INDEX conflicts_renumbered ON conflicts (recordId) WHERE kind = 'renumbered'",
   ...runningTotals,
 ];

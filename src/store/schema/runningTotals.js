@@ -8,7 +8,8 @@ const count = (row, step) =>
 // A UK tax year starts on 6 April, and is named here by the year it starts in.
 const taxYearOf = day => `substr(${day}, 1, 4) - (substr(${day}, 6) < '04-06')`;
 
-function addToTakings(row, day, sign) {
+function addToTakings(row, sign) {
+  const day = `${row}.takenOn`;
   const money = `coalesce(${row}.via, ${row}.method), ${sign}${row}.amountMinor`;
   return `INSERT INTO takings VALUES
       ('day', ${day}, ${money}),
@@ -16,13 +17,6 @@ function addToTakings(row, day, sign) {
       ('taxYear', ${taxYearOf(day)}, ${money})
     ON CONFLICT DO UPDATE SET amountMinor = amountMinor + excluded.amountMinor;`;
 }
-
-// A payment remembers the day it was counted on, so that it comes off the same
-// day even if the phone has changed time zone since.
-const NEW_DAY = "date(new.at, 'localtime')";
-const COUNT_PAYMENT = `${addToTakings('new', NEW_DAY, '+')}
-  UPDATE payments SET takenOn = ${NEW_DAY} WHERE rowid = new.rowid;`;
-const UNCOUNT_PAYMENT = addToTakings('old', 'old.takenOn', '-');
 
 export default [
   `CREATE TABLE invoiceCounts (
@@ -45,10 +39,10 @@ export default [
     PRIMARY KEY (span, period, tender)
   ) WITHOUT ROWID`,
   `CREATE TRIGGER payment_added AFTER INSERT ON payments
-   BEGIN ${COUNT_PAYMENT} END`,
+   BEGIN ${addToTakings('new', '+')} END`,
   `CREATE TRIGGER payment_changed AFTER UPDATE OF data ON payments
    WHEN old.data <> new.data
-   BEGIN ${UNCOUNT_PAYMENT} ${COUNT_PAYMENT} END`,
+   BEGIN ${addToTakings('old', '-')} ${addToTakings('new', '+')} END`,
   `CREATE TRIGGER payment_erased AFTER DELETE ON payments
-   BEGIN ${UNCOUNT_PAYMENT} END`,
+   BEGIN ${addToTakings('old', '-')} END`,
 ];

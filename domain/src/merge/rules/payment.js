@@ -1,3 +1,4 @@
+import { dayIn } from '../../days.js';
 import { reversibleMinor } from '../../invoices/balance.js';
 import { RuleError } from '../../RuleError.js';
 
@@ -42,5 +43,11 @@ export function mergePayment({ current, incoming, set, context }) {
   } else if (incoming.amountMinor < 0) {
     throw invalid('reversesId: A reversal names the payment that it reverses');
   }
-  return incoming;
+  const takenOn =
+    incoming.takenOn ??
+    dayIn(
+      set.data('practitioner', context.practitionerId).timeZone,
+      incoming.at,
+    );
+  return { ...incoming, takenOn };
 }

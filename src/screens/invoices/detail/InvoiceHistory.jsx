@@ -1,4 +1,5 @@
 import { heldPayments } from '@footround/domain/invoices/heldMoney';
+import { paymentName, tenderOf } from '@footround/domain/invoices/tenders';
 import { StyleSheet } from 'react-native';
 import {
   Button,
@@ -11,7 +12,7 @@ import { space } from '../../../styles/theme.js';
 import { formatDate } from '../../../utils/dates.js';
 import { dotted } from '../../../utils/words.js';
 import AmountRow from '../components/AmountRow.jsx';
-import { describePayment } from '../payments/describePayment.js';
+import { TENDER_ICONS } from '../components/tenderIcons.js';
 
 const LATE = {
   afterVoid: 'Arrived after the void',
@@ -19,13 +20,17 @@ const LATE = {
 };
 
 function PaymentEntry({ payment, held, onReverse }) {
-  const look = describePayment(payment);
-  const date = formatDate(payment.at);
+  const title = paymentName(payment);
+  const date = formatDate(payment.takenOn);
   const action =
     payment.method === 'card' ? 'Refund to card' : 'Refund or reverse';
   return (
     <AmountRow
-      {...look}
+      title={title}
+      icon={
+        payment.reversesId ? 'undo-variant' : TENDER_ICONS[tenderOf(payment)]
+      }
+      tone={payment.reversesId ? 'warning' : 'good'}
       amountMinor={payment.amountMinor}
       detail={dotted(date, payment.reason)}
     >
@@ -40,7 +45,7 @@ function PaymentEntry({ payment, held, onReverse }) {
       {held && (
         <Button
           label={action}
-          aria-label={`${action}: ${look.title}, ${date}`}
+          aria-label={`${action}: ${title}, ${date}`}
           variant="quiet"
           compact
           onPress={() => onReverse(held)}

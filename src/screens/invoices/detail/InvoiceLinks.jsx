@@ -25,7 +25,8 @@ function Waiting({ invoice }) {
 }
 
 /** The QR code and the PDF, or why they are not here yet. */
-export default function InvoiceLinks({ invoice, linkRefusal }) {
+export default function InvoiceLinks({ details }) {
+  const { invoice, linkRefusal, paymentWaiting } = details;
   const { device, store } = useRuntime();
   const sheets = useSheets();
   const { id, paymentLinkUrl: url, pdfUrl, numberConfirmed } = invoice;
@@ -61,6 +62,9 @@ export default function InvoiceLinks({ invoice, linkRefusal }) {
               icon="file-pdf-box"
               title={
                 invoice.status === 'paid' ? 'Open receipt PDF' : 'Open PDF'
+              }
+              subtitle={
+                paymentWaiting && 'It lacks the latest payment until that syncs'
               }
               onPress={openPdf.run}
             />

@@ -52,7 +52,7 @@ function RelatedRecords({ details }) {
 }
 
 export default function IssuedInvoice({ details }) {
-  const { invoice, linkRefusal } = details;
+  const { invoice } = details;
   const corrections = useCorrections(invoice.id);
   const nextStep = useNextStep(details, corrections);
 
@@ -63,12 +63,12 @@ export default function IssuedInvoice({ details }) {
       footer={nextStep && <Button {...nextStep} />}
     >
       <InvoiceHeadline invoice={invoice} />
-      <InvoiceNotices details={details} />
+      <InvoiceNotices details={details} onReverse={corrections.reverse.run} />
       <InvoiceMessageButtons invoice={invoice} />
       <Card>
         <InvoiceFigures invoice={invoice} />
       </Card>
-      <InvoiceLinks invoice={invoice} linkRefusal={linkRefusal} />
+      <InvoiceLinks details={details} />
       <InvoiceHistory details={details} onReverse={corrections.reverse.run} />
       <RelatedRecords details={details} />
       {invoice.status !== 'void' && (

@@ -7,6 +7,7 @@ import {
   Button,
   EmptyState,
   Loaded,
+  Notice,
   Sheet,
   Text,
 } from '../../../components/common/index.js';
@@ -43,7 +44,7 @@ function QrCode({ text }) {
   );
 }
 
-function CodeOrOutcome({ invoice, url }) {
+function CodeOrOutcome({ details: { invoice, paymentWaiting }, url }) {
   const money = useMoney();
   if (invoice.status !== 'issued') {
     const { icon, tone } = lookOf(invoice.status);
@@ -60,6 +61,12 @@ function CodeOrOutcome({ invoice, url }) {
       <Text variant="display" center>
         {money.format(balanceOf(invoice))}
       </Text>
+      {paymentWaiting && (
+        <Notice
+          tone="warning"
+          body="The latest payment hasn’t synced, so the link still asks for the old amount. Ask them to wait before paying."
+        />
+      )}
       <QrCode text={url} />
       <Text color="secondary" center>
         Point a phone’s camera at this to open {invoice.number} and see how to
@@ -80,7 +87,7 @@ export default function QrSheet({ invoiceId, url, close }) {
   return (
     <Sheet title="Scan to pay" footer={<Button label="Done" onPress={close} />}>
       <Loaded query={useQuery(invoiceDetails, invoiceId)}>
-        {({ invoice }) => <CodeOrOutcome invoice={invoice} url={url} />}
+        {details => <CodeOrOutcome details={details} url={url} />}
       </Loaded>
     </Sheet>
   );

@@ -43,6 +43,10 @@ const fateOptions = twin =>
     label: twin && value === 'moved' ? `Move to ${twin.number}` : label,
   }));
 
+const twinHint = twin =>
+  twin?.paidMinor > 0 &&
+  `${twin.number} has a payment too. If they paid only once, choose ${FATES.mistake.label}.`;
+
 const schemaFor = holdsMoney =>
   z.object({
     reason: requiredText(LIMITS.address, 'Give a reason'),
@@ -52,16 +56,10 @@ const schemaFor = holdsMoney =>
   });
 
 /** Voids an invoice. Resolves to `{ copy }`: the corrected copy, if money is moving to one. */
-export default function VoidSheet({
-  invoice,
-  payments,
-  twin,
-  reason = '',
-  close,
-}) {
+export default function VoidSheet({ invoice, payments, twin, reason, close }) {
   const money = useMoney();
   const byHandMinor = sumOf(heldByHand(payments));
-  const byCardMinor = sumOf(payments) - byHandMinor;
+  const byCardMinor = sumOf(payments) - byHandMinor - invoice.refundingMinor;
   const voiding = useAction(voidInvoice);
   const { control, handleSubmit, watch, formState } = useZodForm(
     schemaFor(byHandMinor > 0),
@@ -109,7 +107,7 @@ export default function VoidSheet({
           as={ChoiceChips}
           label={`What about the ${money.format(byHandMinor)} paid?`}
           options={fateOptions(twin)}
-          hint={FATES[watch('money')]?.hint}
+          hint={FATES[watch('money')]?.hint ?? twinHint(twin)}
         />
       )}
       {byCardMinor > 0 && (

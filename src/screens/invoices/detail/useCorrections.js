@@ -3,7 +3,6 @@ import { routeTo } from '../../../components/invoices/routeTo.js';
 import { useRuntime } from '../../../hooks/useRuntime.js';
 import { useSheets } from '../../../hooks/useSheets.js';
 import { useTask } from '../../../hooks/useTask.js';
-import { useToast } from '../../../hooks/useToast.js';
 import { invoiceDetails } from '../../../store/invoices/details.js';
 import { makeCorrectedCopy } from '../../../store/invoices/invoiceActions.js';
 import ReversalSheet from '../payments/ReversalSheet.jsx';
@@ -13,7 +12,6 @@ import VoidSheet from './VoidSheet.jsx';
 export function useCorrections(invoiceId) {
   const navigation = useNavigation();
   const sheets = useSheets();
-  const toast = useToast();
   const { store } = useRuntime();
   const current = () => store.read(invoiceDetails, invoiceId);
 
@@ -29,7 +27,7 @@ export function useCorrections(invoiceId) {
       invoice,
       payments,
       twin,
-      reason,
+      reason: reason ?? (twin ? 'Invoiced twice' : ''),
     });
     if (voided?.copy) {
       navigation.navigate(...routeTo(voided.copy));
@@ -47,20 +45,20 @@ export function useCorrections(invoiceId) {
     }
   }
 
-  async function reverse(payment) {
+  async function reverse(payment, start) {
+    const reversal = await sheets.open(ReversalSheet, {
+      invoice: (await current()).invoice,
+      payment,
+      start,
+    });
     const { invoice } = await current();
-    const reversal = await sheets.open(ReversalSheet, { invoice, payment });
-    if (reversal?.status === 'pending') {
-      toast.info(
-        'The refund is on its way. It will show here once it is done.',
-      );
-    } else if (
+    if (
       reversal?.kind === 'refund' &&
-      (await current()).invoice.paidMinor === 0 &&
+      invoice.paidMinor === invoice.refundingMinor &&
       invoice.status !== 'void' &&
       (await sheets.confirm({
         title: 'Void the invoice too?',
-        body: `Everything paid has been refunded, so ${invoice.number} shows as owed again. Void it if there is nothing to pay.`,
+        body: `With everything refunded, ${invoice.number} counts as owed again. Void it if there is nothing to pay.`,
         confirmLabel: 'Void invoice',
         cancelLabel: 'It is still owed',
       }))

@@ -1,4 +1,9 @@
-import { balanceOf, isUnpaid, sumOf } from '@footround/domain/invoices/balance';
+import {
+  balanceOf,
+  isUnpaid,
+  sumOf,
+  toGiveBack,
+} from '@footround/domain/invoices/balance';
 import { heldByHand, heldPayments } from '@footround/domain/invoices/heldMoney';
 import { useAction } from '../../../hooks/useAction.js';
 import { useMoney } from '../../../hooks/useMoney.js';
@@ -33,10 +38,10 @@ export function useNextStep({ invoice, payments, replacement }, corrections) {
       onPress: () => move.run({ fromId: invoice.id, toId: replacement.id }),
     };
   }
-  if (dueMinor < 0 && held.length) {
+  if (toGiveBack(invoice) && held.length) {
     const payment = held.find(each => each.late) ?? held[held.length - 1];
     return {
-      label: `Give back ${money.brief(Math.min(-dueMinor, payment.amountMinor))}`,
+      label: `Give back ${money.brief(Math.min(toGiveBack(invoice), payment.amountMinor))}`,
       icon: 'cash-refund',
       onPress: () => corrections.reverse.run(payment),
     };

@@ -1,6 +1,6 @@
 import { day, oneOf, requiredText } from '@footround/domain/fields';
-import { localDay } from '@footround/domain/days';
-import { balanceOf } from '@footround/domain/invoices/balance';
+import { toGiveBack } from '@footround/domain/invoices/balance';
+import { paymentName } from '@footround/domain/invoices/tenders';
 import { LIMITS } from '@footround/domain/limits';
 import { z } from 'zod';
 import ReasonField from '../../../components/appointments/ReasonField.jsx';
@@ -20,21 +20,25 @@ import { useZodForm } from '../../../hooks/useZodForm.js';
 import { formatDate, formatRelativeDay } from '../../../utils/dates.js';
 import { moneyInput } from '../../../utils/formRules.js';
 import { dotted } from '../../../utils/words.js';
-import { describePayment } from './describePayment.js';
 import { useReversal } from './useReversal.js';
 
 const KINDS = {
   refund: {
     label: 'Refunded',
     verb: 'Refund',
-    hint: 'It comes off takings on the day of the refund.',
+    hint: 'It comes off takings on the day of the refund. For a bounced cheque or a slip, choose Never received.',
     reasons: ['Overpaid', 'Paid twice', 'Goodwill'],
   },
   mistake: {
     label: 'Never received',
     verb: 'Reverse',
     hint: 'It comes off takings on the day it was counted.',
-    reasons: ['Entered by mistake', 'Wrong amount', 'Cheque bounced'],
+    reasons: [
+      'Cheque bounced',
+      'Recorded twice',
+      'Wrong amount',
+      'Entered by mistake',
+    ],
   },
 };
 
@@ -51,32 +55,32 @@ const schemaFor = payment =>
     day,
   });
 
-/** Takes back up to what is left of a `payment`. Resolves to the reversal and its `status`. */
-export default function ReversalSheet({ invoice, payment, close }) {
+/** Takes back up to what is left of a `payment`. Resolves to the reversal. */
+export default function ReversalSheet({ invoice, payment, start, close }) {
   const money = useMoney();
   const today = useToday();
   const byCard = payment.method === 'card';
   const needsSignal = useSyncStatus(sync => byCard && !sync.online);
   const reversal = useReversal(payment);
-  const owedBackMinor = Math.max(-balanceOf(invoice), 0);
+  const owedBackMinor = toGiveBack(invoice);
   const schema = schemaFor(payment);
   const { control, handleSubmit, watch, formState } = useZodForm(schema, {
     kind: 'refund',
     amountMinor: Math.min(owedBackMinor || Infinity, payment.amountMinor),
     reason: '',
     day: today,
+    ...start,
   });
   const kind = watch('kind');
   const { verb, hint, reasons } = KINDS[kind];
   const { data: amountMinor } = schema.shape.amountMinor.safeParse(
     watch('amountMinor'),
   );
-  const paidOn = localDay(payment.at);
+  const { takenOn } = payment;
 
   const submit = handleSubmit(async values => {
-    const { ok, value: status } = await reversal.run(values);
-    if (ok) {
-      close({ ...values, status });
+    if ((await reversal.run(values)).ok) {
+      close(values);
     }
   });
 
@@ -84,9 +88,9 @@ export default function ReversalSheet({ invoice, payment, close }) {
     <Sheet
       title={byCard ? 'Refund to card' : 'Refund or reverse'}
       subtitle={dotted(
-        describePayment(payment).title,
+        paymentName(payment),
         money.format(payment.amountMinor),
-        formatDate(paidOn),
+        formatDate(takenOn),
       )}
       dirty={formState.isDirty}
       footer={
@@ -137,7 +141,7 @@ export default function ReversalSheet({ invoice, payment, close }) {
           name="day"
           as={DateField}
           label="Date refunded"
-          minimumDate={paidOn < today ? paidOn : today}
+          minimumDate={takenOn < today ? takenOn : today}
           maximumDate={today}
           format={chosen => formatRelativeDay(chosen, today)}
         />

@@ -6,7 +6,7 @@ import { reversePayment } from '../../../store/invoices/paymentActions.js';
 
 /**
  * A task that takes back some of a payment: on the phone, or for an online card
- * through the server. Its value is 'succeeded', or 'pending' at the gateway.
+ * through the server.
  */
 export function useReversal(payment) {
   const { store, backend, syncNow } = useRuntime();
@@ -15,9 +15,8 @@ export function useReversal(payment) {
   async function refundToCard({ amountMinor, reason }) {
     try {
       const refund = { id: id.current, amountMinor, reason };
-      const { status } = await backend.refundCardPayment(payment.id, refund);
+      await backend.refundCardPayment(payment.id, refund);
       await syncNow();
-      return status;
     } catch (error) {
       // Only a clear no frees the id: after a lost reply the money may have gone.
       if (error.refused) {
@@ -33,7 +32,6 @@ export function useReversal(payment) {
       return refundToCard(reversal);
     }
     const ids = { id: id.current, paymentId: payment.id };
-    await store.act(reversePayment, { ...reversal, ...ids });
-    return 'succeeded';
+    return store.act(reversePayment, { ...reversal, ...ids });
   });
 }

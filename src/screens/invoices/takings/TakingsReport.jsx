@@ -1,5 +1,5 @@
 import { firstDayOf } from '@footround/domain/invoices/periods';
-import { TENDERS } from '@footround/domain/invoices/tenders';
+import { paymentName, TENDERS } from '@footround/domain/invoices/tenders';
 import { useNavigation } from '@react-navigation/native';
 import {
   EmptyState,
@@ -11,7 +11,6 @@ import { dotted } from '../../../utils/words.js';
 import AmountCard from '../components/AmountCard.jsx';
 import AmountRow from '../components/AmountRow.jsx';
 import { TENDER_ICONS } from '../components/tenderIcons.js';
-import { describePayment } from '../payments/describePayment.js';
 import MonthsChart from './MonthsChart.jsx';
 import { monthName, taxYearDates } from './periodNames.js';
 
@@ -24,7 +23,7 @@ function Payments({ report }) {
           key={payment.id}
           title={payment.patientName}
           amountMinor={payment.amountMinor}
-          detail={dotted(describePayment(payment).title, payment.number)}
+          detail={dotted(paymentName(payment), payment.number)}
           onPress={() =>
             navigation.navigate('Invoice', { invoiceId: payment.invoiceId })
           }
