@@ -28,6 +28,17 @@ export const list = (item, max = LIMITS.listItems) =>
     .max(max, `Use ${max} items or fewer`)
     .pipe(z.array(item));
 
+const countKeys = given =>
+  given && typeof given === 'object' && !Array.isArray(given)
+    ? Object.keys(given).length
+    : 0;
+
+/** An object used as a map. Like a list, it is counted before it is read. */
+export const keyed = (key, value, max = LIMITS.listItems) =>
+  z
+    .custom(given => countKeys(given) <= max, `Use ${max} items or fewer`)
+    .pipe(z.record(key, value, 'Give an object'));
+
 /** May be left out or cleared; either way it is stored as null. */
 export const optional = field => field.nullable().default(null);
 

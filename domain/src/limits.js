@@ -17,6 +17,8 @@ export const LIMITS = {
   // UTF-8 spends up to three bytes a character, so this fits in bodyBytes.
   batchChars: 1_000_000,
   bodyBytes: 5 * 1024 * 1024,
+  // The stored records that one batch may name, with their parents.
+  batchStoredBytes: 16 * 1024 * 1024,
   importBytes: 10 * 1024 * 1024,
   importRows: 20000,
 };

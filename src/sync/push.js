@@ -1,13 +1,27 @@
+const TOO_LARGE = 413;
+
+// The server, or a proxy before it, may take less than a whole batch.
+async function sendWhatFits(backend, writes) {
+  try {
+    return { writes, results: (await backend.push(writes)).results };
+  } catch (error) {
+    if (error.status !== TOO_LARGE || writes.length === 1) {
+      throw error;
+    }
+    return sendWhatFits(backend, writes.slice(0, Math.ceil(writes.length / 2)));
+  }
+}
+
 /** Sends the queue until nothing waits. Resolves to whether any write went in. */
 export async function push(store, backend) {
   let anyTaken = false;
   for (;;) {
-    const writes = await store.sync.nextBatch();
-    if (!writes.length) {
+    const batch = await store.sync.nextBatch();
+    if (!batch.length) {
       return anyTaken;
     }
-    const { results, firstCursor } = await backend.push(writes);
-    await store.sync.receiveResults(writes, results, firstCursor);
+    const { writes, results } = await sendWhatFits(backend, batch);
+    await store.sync.receiveResults(writes, results);
     anyTaken ||= results.some(result => result.status !== 'rejected');
   }
 }

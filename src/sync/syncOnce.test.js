@@ -8,6 +8,7 @@ import {
 } from '../../test/builders.js';
 import { memoryBackend } from '../../test/standIns/memoryBackend.js';
 import { memoryDevice } from '../../test/standIns/memoryDevice.js';
+import { ApiError } from '../api/ApiError.js';
 import { createRuntime } from './createRuntime.js';
 import { pull } from './pull.js';
 import { push } from './push.js';
@@ -183,4 +184,19 @@ test('drafts are stored encrypted and read back whole', async () => {
   );
   expect(Buffer.from(stored, 'base64').toString()).not.toContain('heel');
   expect(await a.drafts.load('visit')).toEqual(draft);
+});
+
+test('a batch that is refused for its size goes in smaller ones', async () => {
+  const added = [1, 2, 3, 4, 5].map(() => aPatient());
+  await a.store.act(tx => tx.saveAll('patient', added));
+  await push(a.store, {
+    push: writes =>
+      writes.length > 2
+        ? Promise.reject(new ApiError({ status: 413 }))
+        : a.backend.push(writes),
+  });
+  await b.syncNow();
+  for (const each of added) {
+    expect(await get(b, 'patient', each.id)).toMatchObject(each);
+  }
 });

@@ -23,7 +23,7 @@ export const patient = z.object({
   alerts: withDefault(field.list(text(LIMITS.line)), []),
   // Keyed by alert: which allergy, which anticoagulant.
   alertDetails: withDefault(
-    z.record(text(LIMITS.line), text(LIMITS.address)),
+    field.keyed(text(LIMITS.line), text(LIMITS.address)),
     {},
   ),
   // No alerts and no date here means "Not asked", never "None".

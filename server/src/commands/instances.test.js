@@ -20,6 +20,17 @@ describePostgres('two instances, started together on an empty database', () => {
     instances = await Promise.all([host.serve(), host.serve()]);
   }
 
+  async function restartWithJobsDue(meanwhile) {
+    await Promise.all(instances.map(instance => instance.stop()));
+    await withDatabase(host.database.url, async db => {
+      await db('jobLeases').update({ freeAt: 0 });
+      await meanwhile(db);
+    });
+    await startBoth();
+  }
+
+  const logs = () => instances.map(instance => instance.output).join('');
+
   beforeAll(async () => {
     gateway = await startCardGateway();
     host = await openHosting({ env: { CARD_GATEWAY_URL: gateway.url } });
@@ -83,26 +94,43 @@ describePostgres('two instances, started together on an empty database', () => {
     );
     await host.http.post(`${bodyOf(link).url}/card`);
 
-    await Promise.all(instances.map(instance => instance.stop()));
-    await merchant.settle([...merchant.payments.keys()][0], 'succeeded');
-    await withDatabase(host.database.url, async db => {
-      await db('jobLeases').update({ freeAt: 0 });
+    await restartWithJobsDue(async db => {
+      await merchant.settle([...merchant.payments.keys()][0], 'succeeded');
       await db('cardAttempts').update({ checkAt: 0 });
+      gateway.calls.length = 0;
+      // Keeps the first poll under way while the other instance looks for work.
+      gateway.beforeAnswering = () => sleep(1000);
     });
-    gateway.calls.length = 0;
-    // Keeps the first poll under way while the other instance looks for work.
-    gateway.beforeAnswering = () => sleep(1000);
-    await startBoth();
 
     const user = signedInClient(host.http, first);
     await eventually(
-      async () => (await user.all('invoice'))[0].status === 'paid',
+      async () => (await user.all('invoice'))[0]?.status === 'paid',
     );
     const amounts = (await user.all('payment')).map(each => each.amountMinor);
     expect(amounts.sort()).toEqual([2000, 3500]);
     expect(gateway.calls).toMatchObject([{ operation: 'retrieve' }]);
-    expect(instances.map(each => each.output).join()).not.toContain(
-      'job failed',
+    expect(logs()).not.toContain('failed');
+  });
+
+  test('purge a deleted account once, and no other', async () => {
+    const [[leaver], [stayer]] = [
+      await practiceAtBoth(),
+      await practiceAtBoth(),
+    ];
+    const asked = bodyOf(await leaver.http.post('/account/deletion'));
+    const longAgo = [asked.deletionRequestedAt, '2020-01-01T00:00:00.000Z'];
+    await restartWithJobsDue(db =>
+      db('practitioners')
+        .where({ id: leaver.practitionerId })
+        .update({ data: db.raw('replace(data, ?, ?)', longAgo) }),
     );
+
+    await eventually(() => logs().includes('account erased'));
+    const left = await withDatabase(host.database.url, db =>
+      db('accounts').pluck('id'),
+    );
+    expect(left).toContain(stayer.practitionerId);
+    expect(left).not.toContain(leaver.practitionerId);
+    expect(logs().match(/account erased|failed/g)).toHaveLength(1);
   });
 });

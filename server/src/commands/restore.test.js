@@ -11,6 +11,9 @@ import { anEmail } from '../../../test/server/testServer.js';
 
 const exec = promisify(execFile);
 
+// Each test starts several processes, one after another.
+jest.setTimeout(180_000);
+
 let host;
 let phones;
 beforeEach(async () => {

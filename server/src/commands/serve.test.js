@@ -8,6 +8,9 @@ import { eventually, openHosting } from '../../../test/server/hosting.js';
 import { onPostgres, withDatabase } from '../../../test/server/testDatabase.js';
 import { migrate } from '../database/migrate.js';
 
+// Each test starts several processes, one after another.
+jest.setTimeout(180_000);
+
 let host;
 beforeEach(async () => {
   host = await openHosting();

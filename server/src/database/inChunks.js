@@ -2,10 +2,10 @@
 const CHUNK = 500;
 
 /** Runs a statement on each part of a long list, and joins what they give. */
-export async function inChunks(items, run) {
+export async function inChunks(items, run, size = CHUNK) {
   const results = [];
-  for (let from = 0; from < items.length; from += CHUNK) {
-    results.push(await run(items.slice(from, from + CHUNK)));
+  for (let from = 0; from < items.length; from += size) {
+    results.push(await run(items.slice(from, from + size)));
   }
   return results.flat();
 }

@@ -2,6 +2,9 @@ import { recordId } from '@footround/domain/fields';
 import { inChunks } from '../database/inChunks.js';
 import { fromRow, tableOf } from './rows.js';
 
+// Few enough to fit in memory even if each is as long as a record may be.
+const ROWS_AT_ONCE = 100;
+
 /**
  * A query for the rows whose column is among the values. Given a long IN list,
  * SQLite would walk the whole practice; this join makes it look each one up.
@@ -16,13 +19,17 @@ export const rowsAmong = (db, table, column, values) =>
 
 /** Reads one account's records, through a database or a transaction. */
 export function createReader(db, practitionerId) {
-  /** Whole records, tombstones too, by `id` or by a field that has a column. */
-  async function find(type, field, values) {
-    const rows = await inChunks([...new Set(values)], chunk =>
+  /**
+   * Whole records, tombstones too, by `id` or by a field that has a column.
+   * Each chunk of rows passes through `weigh`, if it is given.
+   */
+  async function find(type, field, values, weigh) {
+    const read = chunk =>
       rowsAmong(db, tableOf(type), field, chunk)
         .where({ practitionerId })
-        .select('id', 'updatedAt', 'data', 'meta'),
-    );
+        .select('id', 'updatedAt', 'bytes', 'data', 'meta')
+        .then(weigh);
+    const rows = await inChunks([...new Set(values)], read, ROWS_AT_ONCE);
     return rows.map(row => fromRow(type, row));
   }
 

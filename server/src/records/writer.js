@@ -4,6 +4,7 @@ import { stampAfter } from '@footround/domain/merge/standing';
 import { TYPE_NAMES } from '@footround/domain/records/types';
 import { dequal } from 'dequal';
 import { inChunks } from '../database/inChunks.js';
+import { batchWeigher } from './batchWeight.js';
 import { createReader } from './reader.js';
 import { tableOf, toRow } from './rows.js';
 import { eraseVersions, keepVersions } from './versions.js';
@@ -37,7 +38,10 @@ export function createWriter({ trx, practitionerId, nextSeq, links, now }) {
 
   /** Merges writes and gives their results. See mergeWrites for `context`. */
   async function merge(writes, context) {
-    const merged = await mergeWrites(writes, reader.find, {
+    const weigh = batchWeigher(writes);
+    const find = (type, field, values) =>
+      reader.find(type, field, values, weigh);
+    const merged = await mergeWrites(writes, find, {
       practitionerId,
       now: now(),
       newId: randomUUID,
