@@ -33,5 +33,5 @@ export default function EmptyState({
 
 const styles = StyleSheet.create({
   frame: { flexGrow: 1, justifyContent: 'center', padding: space.xl },
-  action: { minWidth: 180, maxWidth: '100%', marginTop: space.sm },
+  action: { minWidth: 152, maxWidth: '100%', marginTop: space.sm },
 });

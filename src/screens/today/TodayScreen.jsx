@@ -45,7 +45,7 @@ export default function TodayScreen() {
       {next && <NextVisit key={next.id} visit={next} now={now} />}
       <Counts
         today={today}
-        toDo={toDo.data}
+        toDo={toDo}
         onShowToDo={() => body.current.reveal(toDoList.current)}
       />
       <Loaded query={query}>

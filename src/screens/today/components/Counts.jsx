@@ -5,16 +5,19 @@ import { invoiceSummary } from '../../../store/invoices/balances.js';
 
 const UNKNOWN = '–';
 
+const known = ({ data, error }) => (error ? undefined : data);
+
 export default function Counts({ today, toDo, onShowToDo }) {
   const navigation = useNavigation();
-  const counts = useQuery(invoiceSummary, today).data?.counts;
+  const counts = known(useQuery(invoiceSummary, today))?.counts;
+  const { lines, more } = known(toDo) ?? {};
   const show = filter => () => navigation.navigate('Invoices', { filter });
   return (
     <Row gap="sm" align="stretch" wrap>
       <StatTile
         icon="format-list-checks"
         label="To do"
-        value={toDo ? `${toDo.lines.length}${toDo.more ? '+' : ''}` : UNKNOWN}
+        value={lines ? `${lines.length}${more ? '+' : ''}` : UNKNOWN}
         onPress={onShowToDo}
       />
       <StatTile
