@@ -20,7 +20,8 @@ export default function Field({
   children,
 }) {
   const frame = useRef(null);
-  const { reveal, follow } = useReveal();
+  const height = useRef(0);
+  const { reveal, follow, catchUp } = useReveal();
   useImperativeHandle(ref, () => ({ focus: () => reveal(frame.current) }), [
     reveal,
   ]);
@@ -38,9 +39,18 @@ export default function Field({
     }
   }, [focused, error, reveal]);
 
+  // iOS lets a field grow under the keyboard.
+  function onLayout({ nativeEvent }) {
+    if (focused && nativeEvent.layout.height > height.current) {
+      catchUp();
+    }
+    height.current = nativeEvent.layout.height;
+  }
+
   return (
     <View
       ref={frame}
+      onLayout={onLayout}
       collapsable={false}
       style={[styles.field, fill && layout.fill, style]}
     >

@@ -8,11 +8,12 @@ import {
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../../styles/theme.js';
 
-const RevealContext = createContext({ reveal() {}, follow() {} });
+const RevealContext = createContext({ reveal() {}, follow() {}, catchUp() {} });
 
 /**
  * Inside a ScrollBody: `reveal(view)` scrolls a view into sight, and
  * `follow(view)` does so whenever the keyboard takes room, until given null.
+ * Call `catchUp()` when the followed view grows.
  */
 export const useReveal = () => useContext(RevealContext);
 
@@ -23,18 +24,24 @@ export default function ScrollBody({ ref, style, contentStyle, children }) {
   const port = useRef({ offset: 0, height: 0, followed: null }).current;
 
   const controls = useMemo(() => {
-    function scrollToShow(_left, top, _width, height) {
-      const showsEnd = top + height + space.xxl - port.height;
-      const y = Math.min(Math.max(port.offset, showsEnd), top - space.lg);
-      if (y !== port.offset) {
-        scroller.current?.scrollTo({ y: Math.max(y, 0) });
-      }
-    }
+    const show = (view, { typing } = {}) =>
+      view?.measureLayout(content.current, (_left, top, _width, height) => {
+        const showsStart = top - space.lg;
+        const showsEnd = top + height + space.xxl - port.height;
+        // In a field too tall to fit, going to its start would hide the caret.
+        const furthest = typing ? Math.max(showsStart, showsEnd) : showsStart;
+        const nearest = Math.min(showsStart, showsEnd);
+        const y = Math.min(Math.max(port.offset, nearest), furthest);
+        if (y !== port.offset) {
+          scroller.current?.scrollTo({ y: Math.max(y, 0) });
+        }
+      });
     return {
-      reveal: view => view?.measureLayout(content.current, scrollToShow),
+      reveal: view => show(view),
       follow(view) {
         port.followed = view;
       },
+      catchUp: () => show(port.followed, { typing: true }),
     };
   }, [port]);
   useImperativeHandle(ref, () => controls, [controls]);
@@ -51,7 +58,7 @@ export default function ScrollBody({ ref, style, contentStyle, children }) {
       }}
       onLayout={({ nativeEvent }) => {
         port.height = nativeEvent.layout.height;
-        controls.reveal(port.followed);
+        controls.catchUp();
       }}
     >
       <View
