@@ -6,7 +6,12 @@ import { newEpoch } from './cursor.js';
 
 /** How many numbers to skip, given how long ago the backup was in use. */
 export async function numbersToSkip({ db, now }) {
-  const { at } = await db('sessions').max('renewedAt as at').first();
+  const latest = async (table, column) =>
+    (await db(table).max({ at: column }).first()).at;
+  // A backup taken just after a restore has no sign-ins.
+  const at =
+    (await latest('sessions', 'renewedAt')) ??
+    (await latest('accounts', 'createdAt'));
   return skipAfterLosing(now() - (at ?? now()));
 }
 
