@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { aPatient } from '../../test/builders.js';
-import { press, renderApp, signedInRuntime } from '../../test/renderApp.jsx';
+import {
+  press,
+  renderApp,
+  settle,
+  signedInRuntime,
+  signInOnScreen,
+} from '../../test/renderApp.jsx';
 
 const ONLY_WHEN_ASKED = {
   afterWriteMs: 600_000,
@@ -93,4 +99,20 @@ test('other devices are signed out, and a failure to do so is plain', async () =
   await app.sync();
   expect(lostPhone.state.getState().session.status).toBe('signedOut');
   expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible();
+});
+
+test('signing in while a slow sign-out is still clearing the phone holds', async () => {
+  const app = await withUnsentPatient();
+  const { close } = app.store;
+  let finishClosing;
+  app.store.close = () =>
+    new Promise(resolve => (finishClosing = resolve)).then(close);
+  await signOut();
+  await signInOnScreen(app);
+  finishClosing();
+  await settle();
+  await screen.findByRole('tab', { name: 'Patients' });
+  await app.act(tx => tx.save('patient', aPatient()));
+  await app.sync();
+  expect(app.account.all('patient')).toHaveLength(2);
 });

@@ -23,6 +23,7 @@ export function createRuntime(settings) {
   const { device, serverUrl, httpAdapter } = settings;
   let opened = null;
   let stopWatchingSignal = null;
+  let signingOut = null;
 
   const state = createState(() => opened.store);
   const tokens = createTokens(device.secureStorage);
@@ -89,6 +90,8 @@ export function createRuntime(settings) {
   async function signIn(email, code) {
     const session = await backend.createSession(email, code);
     const { practitionerId, needsSetup } = session;
+    // Welcome shows before a sign-out has ended, and its end would clear these.
+    await signingOut;
     // In this order, no interruption pairs an account with another's tokens.
     await tokens.clear();
     await device.keyValue.set(
@@ -130,7 +133,11 @@ export function createRuntime(settings) {
     },
     start,
     signIn,
-    signOut,
+    signOut(options) {
+      const done = signOut(options);
+      signingOut = done.catch(() => {});
+      return done;
+    },
     syncNow: async () => opened?.scheduler.now(),
     async stop() {
       stopWatchingSignal?.();

@@ -1,3 +1,4 @@
+import { setImmediate as breathe } from 'node:timers/promises';
 import { dayIn } from '@footround/domain/days';
 import { graceUntil } from '@footround/domain/retention';
 import { eachRecord, historyOf } from '../records/walk.js';
@@ -56,6 +57,7 @@ async function purgeAccount(services, practitionerId, signal) {
 
   const leaving = query => seen.askedAt || query.whereNotNull('archivedAt');
   for await (const patient of eachRecord(reader, 'patient', leaving)) {
+    await breathe();
     if (signal.aborted) {
       return;
     }

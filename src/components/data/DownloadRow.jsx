@@ -1,5 +1,5 @@
 import { useCramped } from '../../hooks/useCramped.js';
-import { Icon, ListRow } from '../common/index.js';
+import { Icon, ListRow, Text } from '../common/index.js';
 import { useDownload } from './useDownload.js';
 
 /** A ListRow that downloads the file which `request` asks for. */
@@ -13,7 +13,13 @@ export default function DownloadRow({ request, subtitle, ...row }) {
       accessibilityHint={subtitle}
       subtitle={download.busy ? 'Getting it ready…' : subtitle}
       trailing={
-        cramped ? null : <Icon name="tray-arrow-down" color="primary" />
+        cramped ? (
+          <Text variant="label" color="primary">
+            Download
+          </Text>
+        ) : (
+          <Icon name="tray-arrow-down" color="primary" />
+        )
       }
       onPress={() => download.run(request)}
       {...row}

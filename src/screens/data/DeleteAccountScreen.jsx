@@ -40,7 +40,7 @@ export default function DeleteAccountScreen({ navigation }) {
       await runtime.backend.requestDeletion();
       await runtime.signOut({
         alreadyEnded: true,
-        notice: `Deletion requested. ${lastErased} Sign in before then to export what is still kept, or to withdraw the request.`,
+        notice: `Deletion requested. ${lastErased} Sign in to export or withdraw.`,
       });
     }
   }

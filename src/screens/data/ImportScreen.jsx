@@ -14,7 +14,7 @@ const TITLE = 'Import patients';
 
 const afterwards = ({ faulty }) =>
   faulty.length
-    ? `Mend the ${countOf(faulty.length, 'row')} with problems and import the file again. Nobody is added twice.`
+    ? `${countOf(faulty.length, 'row')} had problems. Mend the file and import it again. Nobody is added twice.`
     : 'Check each patient’s alerts and consent at their next visit.';
 
 export default function ImportScreen({ navigation }) {

@@ -1,7 +1,8 @@
 import { identityKey } from '@footround/domain/patients/duplicates';
 import { LIST } from '../tables.js';
 
-const BATCH = 200;
+// Commits take most of the time, so there are few.
+const BATCH = 500;
 
 // The server's check knew only the patients who had synced by then.
 async function addUnlisted(tx, patients) {
