@@ -42,7 +42,7 @@ async function addAndBookPatient(page) {
 async function treatAndInvoice(page) {
   const { tap, fill } = screenOf(page);
   await tap(/^Start visit/);
-  await tap(/^Record consent/);
+  await tap('Record consent and start');
   await fill(NOTE);
   await tap(/^Routine foot care/, 'checkbox');
   await tap('Sign & lock');
