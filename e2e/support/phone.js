@@ -9,10 +9,12 @@ async function openPage(browser, stack, options) {
     width = 390,
     height = HEIGHTS[width] ?? HEIGHTS[390],
     timeZone = 'Europe/London',
+    pixelRatio = 1,
     ...switches
   } = options;
   const context = await browser.newContext({
     viewport: { width, height },
+    deviceScaleFactor: pixelRatio,
     hasTouch: true,
     locale: 'en-GB',
     timezoneId: timeZone,
@@ -87,7 +89,7 @@ function controlsOf({ context, page, errors }, { server }) {
  * The app in a browser profile of its own, signed in and up to date.
  * - `practice`: what a new account holds (see createAccount).
  * - `account`: another phone's account to share, or null to stay signed out.
- * - `width`, `height`, `timeZone`, and the preview's switches.
+ * - `width`, `height`, `pixelRatio`, `timeZone`, and the preview's switches.
  */
 export async function openPhone(browser, stack, options = {}) {
   const {
