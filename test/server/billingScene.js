@@ -15,8 +15,11 @@ export const BANK = {
 };
 
 /** A practice on a test server with one patient, ready to `issue` invoices. */
-export async function billingPractice(server, { practice, patient } = {}) {
-  const phone = await server.signIn();
+export async function billingPractice(
+  server,
+  { practice, patient, email } = {},
+) {
+  const phone = await server.signIn(email);
   const { practitionerId } = phone;
 
   async function save(type, data) {
