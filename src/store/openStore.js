@@ -1,4 +1,4 @@
-import { v4 as uuid } from 'uuid';
+import { v7 as uuid } from 'uuid';
 import { createConnection } from './connection.js';
 import { migrate } from './migrate.js';
 import { countOutbox, enqueueEverything, nextBatch } from './outbox.js';
@@ -29,6 +29,7 @@ export async function openStore({
   driver,
   practitionerId,
   now = () => Date.now(),
+  // In order of time, so that new records share the pages of each index.
   newId = uuid,
 }) {
   const connection = createConnection(driver);

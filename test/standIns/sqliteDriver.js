@@ -1,25 +1,16 @@
 import Database from 'better-sqlite3';
-
-const STATEMENTS_KEPT = 500;
+import { reuseStatements } from '../../server/src/database/reuseStatements.js';
 
 /** The store's driver over better-sqlite3, asynchronous as on the phone. */
 export function sqliteDriver(file = ':memory:') {
   const database = new Database(file);
-  const statements = new Map();
-
-  function prepare(sql) {
-    if (!statements.has(sql)) {
-      if (statements.size >= STATEMENTS_KEPT) {
-        statements.clear();
-      }
-      statements.set(sql, database.prepare(sql));
-    }
-    return statements.get(sql);
-  }
+  // As op-sqlite builds SQLCipher.
+  database.pragma('temp_store = MEMORY');
+  reuseStatements(database);
 
   return {
     async execute(sql, params) {
-      const statement = prepare(sql);
+      const statement = database.prepare(sql);
       if (statement.reader) {
         return statement.all(params);
       }

@@ -92,7 +92,7 @@ function decideEdit(merge) {
   }
   checkParents(write.type, incoming, set);
   const rule = ruleFor(write.type);
-  const kept = rule({ ...merge, incoming, newer: merge.newer || !current });
+  const kept = rule({ incoming, ...merge, newer: merge.newer || !current });
   return { incoming, kept };
 }
 
@@ -118,7 +118,8 @@ export function applyWrite(write, set, context, hooks) {
   const stored = set.record(type, id);
   const current = set.data(type, id);
   const standing = standingOf(write, stored, context);
-  const merge = { ...standing, ...hooks, write, stored, current, set, context };
+  // V8 is many times slower to add keys to an object that opens with a spread.
+  const merge = { write, stored, current, set, context, ...standing, ...hooks };
   const { incoming, kept } = write.deleted
     ? { kept: decideRemoval(merge) }
     : decideEdit(merge);

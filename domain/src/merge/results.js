@@ -39,13 +39,11 @@ function matchesWrite(record, write) {
   if (dequal(record.data, write.data)) {
     return true;
   }
+  const holds = sent =>
+    Object.keys(sent).every(key => dequal(sent[key], record.data[key]));
   const { schema, owned } = RECORD_TYPES[write.type];
-  const whole = schema.safeParse(write.data).data;
-  const sent = { ...owned, ...whole, ...write.data };
-  return (
-    Boolean(whole) &&
-    Object.keys(sent).every(key => dequal(sent[key], record.data[key]))
-  );
+  const whole = holds(write.data) && schema.safeParse(write.data).data;
+  return Boolean(whole) && holds({ ...owned, ...whole, ...write.data });
 }
 
 /** Adds the stored copy to a result, where it differs from what was sent. */

@@ -2,6 +2,7 @@ import { Socket } from 'node:net';
 import knex from 'knex';
 import pg from 'pg';
 import { isPostgresUrl } from '../settings.js';
+import { reuseStatements } from './reuseStatements.js';
 
 // Counters and times are far under 2^53, so both engines give them as numbers.
 const getTypeParser = (type, format) =>
@@ -43,6 +44,7 @@ const sqlite = filename => ({
       connection.pragma('synchronous = FULL');
       connection.pragma('foreign_keys = ON');
       connection.pragma('secure_delete = ON');
+      reuseStatements(connection);
       done();
     },
   },

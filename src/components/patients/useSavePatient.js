@@ -1,6 +1,6 @@
 import { identityKey } from '@footround/domain/patients/duplicates';
 import { useState } from 'react';
-import { v4 as uuid } from 'uuid';
+import { v7 as uuid } from 'uuid';
 import { useRuntime } from '../../hooks/useRuntime.js';
 import { useSheets } from '../../hooks/useSheets.js';
 import { useTask } from '../../hooks/useTask.js';

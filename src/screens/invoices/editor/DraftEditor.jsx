@@ -3,7 +3,7 @@ import { fullName } from '@footround/domain/records/patient';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { v4 as uuid } from 'uuid';
+import { v7 as uuid } from 'uuid';
 import {
   Button,
   IconButton,

@@ -2,7 +2,7 @@ import { day, oneOf } from '@footround/domain/fields';
 import { MANUAL_TENDERS, TENDERS } from '@footround/domain/invoices/tenders';
 import { LIMITS } from '@footround/domain/limits';
 import { useState } from 'react';
-import { v4 as uuid } from 'uuid';
+import { v7 as uuid } from 'uuid';
 import { z } from 'zod';
 import {
   Button,

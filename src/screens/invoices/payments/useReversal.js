@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { v4 as uuid } from 'uuid';
+import { v7 as uuid } from 'uuid';
 import { useRuntime } from '../../../hooks/useRuntime.js';
 import { useTask } from '../../../hooks/useTask.js';
 import { reversePayment } from '../../../store/invoices/paymentActions.js';
