@@ -3,7 +3,7 @@ const TOO_LARGE = 413;
 // The server, or a proxy before it, may take less than a whole batch.
 async function sendWhatFits(backend, writes) {
   try {
-    return { writes, results: (await backend.push(writes)).results };
+    return { ...(await backend.push(writes)), writes };
   } catch (error) {
     if (error.status !== TOO_LARGE || writes.length === 1) {
       throw error;
@@ -20,8 +20,8 @@ export async function push(store, backend) {
     if (!batch.length) {
       return anyTaken;
     }
-    const { writes, results } = await sendWhatFits(backend, batch);
-    await store.sync.receiveResults(writes, results);
+    const { writes, results, firstCursor } = await sendWhatFits(backend, batch);
+    await store.sync.receiveResults(writes, results, firstCursor);
     anyTaken ||= results.some(result => result.status !== 'rejected');
   }
 }
