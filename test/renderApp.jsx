@@ -4,6 +4,7 @@ import { DeviceEventEmitter } from 'react-native';
 import App from '../App.jsx';
 import { createRuntime } from '../src/sync/createRuntime.js';
 import { aPractice } from './builders.js';
+import { assertNativeViews } from './nativeViews.js';
 import { memoryBackend } from './standIns/memoryBackend.js';
 import { memoryDevice } from './standIns/memoryDevice.js';
 
@@ -19,6 +20,9 @@ const QUICK_SYNC = {
 export async function settle() {
   for (let round = 0; round < 3; round++) {
     await act(() => sleep(20));
+  }
+  if (!screen.isDetached) {
+    assertNativeViews(screen.toJSON());
   }
 }
 
