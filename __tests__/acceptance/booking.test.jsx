@@ -1,7 +1,12 @@
 import { instantAt } from '@footround/domain/diary/times';
 import { screen } from '@testing-library/react-native';
 import { anAppointment, aPatient } from '../../test/builders.js';
-import { choosePatient, chooseStart, comingTuesday, today } from '../../test/diarySteps.js';
+import {
+  choosePatient,
+  chooseStart,
+  comingTuesday,
+  today,
+} from '../../test/diarySteps.js';
 import { press, renderApp } from '../../test/renderApp.jsx';
 
 test('acceptance check 2: Start asks for consent, and the visit stays booked', async () => {
@@ -15,7 +20,9 @@ test('acceptance check 2: Start asks for consent, and the visit stays booked', a
 
   await press('Start visit');
 
-  expect(screen.getByRole('heading', { name: 'Consent to treatment' })).toBeVisible();
+  expect(
+    screen.getByRole('heading', { name: 'Consent to treatment' }),
+  ).toBeVisible();
   expect(await app.all('appointment')).toMatchObject([{ status: 'booked' }]);
   await press('Close');
   expect(await app.all('appointment')).toMatchObject([{ status: 'booked' }]);
