@@ -9,6 +9,8 @@ export function createLinks(publicUrl, keys) {
     `${publicUrl}/pay/${token(practitionerId, invoiceId)}`;
   const pdfUrl = (practitionerId, invoiceId) =>
     `${payUrl(practitionerId, invoiceId)}/invoice.pdf`;
+  // The gateway is given this one, so it must not lead to the invoice.
+  const cardReturnUrl = attemptId => `${publicUrl}/pay/back/${attemptId}`;
 
-  return { token, payUrl, pdfUrl };
+  return { token, payUrl, pdfUrl, cardReturnUrl };
 }

@@ -45,8 +45,19 @@ export async function billingPractice(
     const stored = () => server.services.records.read(practitionerId);
     const page = async (address = url) =>
       parse(bodyOf(await server.http.get(address))).querySelector('body');
-    const pressPay = async () =>
-      (await server.http.post(`${url}/card`)).headers.location;
+    let cookie;
+    async function pressPay() {
+      const { headers } = await server.http.post(`${url}/card`);
+      cookie = headers['set-cookie']?.[0] ?? cookie;
+      return headers.location;
+    }
+    async function comeBack() {
+      const { headers } = await server.http.get(
+        cookie.match(/Path=([^;]+)/)[1],
+        { headers: { Cookie: cookie.split(';')[0] } },
+      );
+      return page(headers.location);
+    }
     return {
       id,
       url,
@@ -56,8 +67,7 @@ export async function billingPractice(
       /** Resolves to the gateway's id for the attempt. */
       startCard: async () => (await pressPay()).match(/\/card-page\/(\w+)$/)[1],
       /** The page that a payer back from the gateway ends on. */
-      comeBack: async () =>
-        page((await server.http.get(`${url}/return`)).headers.location),
+      comeBack,
       pdf: async () =>
         bodyOf(
           await server.http.get(`${url}/invoice.pdf`, {

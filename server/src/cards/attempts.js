@@ -2,7 +2,7 @@
 // there yet), open, begun, processing, paid, declined or closed.
 import { MINUTE_MS } from '@footround/domain/days';
 import { readAccount } from './accounts.js';
-import { gatewayId } from './hyperswitch.js';
+import { GATEWAY_ID, gatewayId } from './hyperswitch.js';
 
 /** How long a card page lasts: time enough to find a card, and reading glasses. */
 export const ATTEMPT_MS = 60 * MINUTE_MS;
@@ -37,6 +37,13 @@ export const latestAttempt = ({ db }, { practitionerId, id }) =>
     .where({ practitionerId, invoiceId: id })
     .orderBy('count', 'desc')
     .first();
+
+/** The `practitionerId` and `id` of an attempt's invoice, if there is such an attempt. */
+export const invoiceOfAttempt = ({ db }, id) =>
+  GATEWAY_ID.test(id) &&
+  db('cardAttempts')
+    .where('cardAttempts.id', id)
+    .first('practitionerId', { id: 'invoiceId' });
 
 /** Whether an invoice can be paid by card: off, ready or processing. */
 export async function cardStanding(services, invoice) {

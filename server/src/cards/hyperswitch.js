@@ -167,12 +167,12 @@ export function hyperswitch(baseURL, { apiKey, profileId, webhookKey }) {
   };
 }
 
-const PAYMENT_ID = new RegExp(`^\\w{${ID_LENGTH}}$`);
+export const GATEWAY_ID = new RegExp(`^\\w{${ID_LENGTH}}$`);
 
 /** The payment that a webhook is about, or null. Nothing else in it is trusted. */
 export function webhookPaymentId(bytes) {
   try {
-    return JSON.parse(bytes).content.object.payment_id.match(PAYMENT_ID)[0];
+    return JSON.parse(bytes).content.object.payment_id.match(GATEWAY_ID)[0];
   } catch {
     return null;
   }

@@ -1,5 +1,5 @@
-// The payer's two steps. Each resolves to the `cardPage` to send them to, or to
-// the `outcome` for the invoice's page to explain, if it needs explaining.
+// The payer's two steps. Each resolves to the `cardPage` to send them to, with
+// its `attemptId`, or to the `outcome` for a page to explain, if there is one.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { balanceOf, isUnpaid } from '@footround/domain/invoices/balance';
 import { gatewayOf, noteProblem } from './accounts.js';
@@ -22,15 +22,15 @@ const ACCOUNT_PROBLEMS = ['gateway_key_refused', 'gateway_refused'];
 const MOST_ROUNDS = 20;
 const TWIN_WAIT = { times: 10, ms: 100 };
 
-async function createAt(services, gateway, attempt, invoice, url) {
-  const { db, now } = services;
+async function createAt(services, gateway, attempt, invoice) {
+  const { db, links, now } = services;
   await storeAttempt(services, attempt);
   const cardPage = await gateway.create({
     id: attempt.id,
     amountMinor: balanceOf(invoice),
     currency: invoice.currency,
     number: invoice.number,
-    returnUrl: `${url}/return`,
+    returnUrl: links.cardReturnUrl(attempt.id),
     lastsMs: ATTEMPT_MS,
   });
   if (cardPage) {
@@ -85,18 +85,12 @@ async function start(services, gateway, link) {
     const attempt = UNDER_WAY.includes(latest?.state)
       ? latest
       : nthAttempt(services, invoice, (latest?.count ?? 0) + 1);
-    const cardPage = await createAt(
-      services,
-      gateway,
-      attempt,
-      invoice,
-      link.url,
-    );
+    const cardPage = await createAt(services, gateway, attempt, invoice);
     const next = cardPage
       ? { cardPage }
       : await resume(services, gateway, attempt);
     if (next) {
-      return next;
+      return { ...next, attemptId: attempt.id };
     }
   }
   return UNAVAILABLE;
@@ -123,16 +117,16 @@ async function finish(services, gateway, invoice) {
   const attempt = await latestAttempt(services, invoice);
   const found = attempt && (await reconcile(services, gateway, attempt));
   if (!found || ['paid', 'processing'].includes(found.state)) {
-    return {};
+    return { taken: Boolean(found) };
   }
   return { outcome: found.state === 'declined' ? 'declined' : 'unfinished' };
 }
 
-/** The return from the card page. The gateway is asked; the address is not believed. */
-export async function finishPaying(services, { practice, invoice }) {
-  const gateway = await gatewayOf(services, practice.id);
+/** The return from the card page. Only the gateway says if the card was `taken`. */
+export async function finishPaying(services, invoice) {
+  const gateway = await gatewayOf(services, invoice.practitionerId);
   if (!gateway) {
-    return {};
+    return { outcome: 'unconfirmed' };
   }
   return finish(services, gateway, invoice).catch(
     ifGatewayFails(services.logger, { outcome: 'unconfirmed' }),

@@ -24,7 +24,7 @@ test('an attempt is for the balance, and the payer’s return records it', async
   );
 });
 
-test('the gateway is told the number and the amount, never a name or a treatment', async () => {
+test('the gateway is told the number and the amount, never a name, a treatment or the link', async () => {
   await scene.payAtGateway();
   const { body } = scene.gateway.calls.find(
     call => call.operation === 'create',
@@ -37,7 +37,32 @@ test('the gateway is told the number and the amount, never a name or a treatment
   expect(JSON.stringify(scene.gateway.calls)).not.toMatch(
     /Siân|Neill|Home visit/,
   );
+  const token = scene.invoice.url.split('/').pop();
+  expect(JSON.stringify(scene.gateway.calls)).not.toContain(token);
 });
+
+test.each([
+  ['succeeded', 'no need to pay again', 1],
+  ['failed', 'declined', 0],
+])(
+  'in another browser, the return from a card that %s shows nothing of the invoice',
+  async (status, words, payments) => {
+    const id = await scene.payAtGateway(scene.invoice, status);
+    const { return_url: address } = scene.merchant.payments.get(id);
+    const page = await scene.invoice.page(address);
+    expect(page.text).toContain(words);
+    expect(page.toString()).not.toMatch(/Siân|FH-0001|href/);
+    expect(await scene.invoice.payments()).toHaveLength(payments);
+  },
+);
+
+test.each(['%00', 'x'.repeat(30)])(
+  'a return from the unknown attempt %s thanks nobody',
+  async id => {
+    const { text } = await scene.invoice.page(`/pay/back/${id}`);
+    expect(text).toContain('can’t check your card payment');
+  },
+);
 
 test('a declined card records nothing, and the next try gets a new page', async () => {
   const { invoice } = scene;

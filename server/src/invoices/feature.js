@@ -2,14 +2,19 @@ import { MINUTE_MS } from '@footround/domain/days';
 import { refuseUnknownRoute } from '../http/handleErrors.js';
 import { localLimit, perClient } from '../rateLimits/limiters.js';
 import { cardStanding } from '../cards/attempts.js';
-import { finishPaying, startPaying } from '../cards/paying.js';
+import { cardRoutes } from './cardRoutes.js';
 import { invoicePdf } from './invoicePdf.js';
 import { pagePolicy, payerPage, showProblem } from './payerPage.js';
 import { createPaymentLink, openLink, statementOf } from './paymentLink.js';
 
 const PAGES_PER_CLIENT = { count: 3000, perMs: MINUTE_MS };
 const PDFS_PER_CLIENT = { count: 600, perMs: MINUTE_MS };
-const CARD_CALLS_PER_LINK = { count: 30, perMs: MINUTE_MS };
+// Drawing costs by the letter, so one link could otherwise keep a core busy.
+const LONG_PDF_LETTERS_PER_PRACTICE = { count: 200_000, perMs: MINUTE_MS };
+const MOST_LETTERS_UNCOUNTED = 10_000;
+
+const lettersIn = ({ lines }) =>
+  lines.map(line => line.description).join('').length;
 
 function forbidIndexing(req, res, next) {
   res.set('X-Robots-Tag', 'noindex, nofollow');
@@ -38,8 +43,13 @@ function routes({ router, signedIn }, services) {
   });
 
   const pdfLimit = perClient(localLimit(PDFS_PER_CLIENT));
+  const longPdfs = localLimit(LONG_PDF_LETTERS_PER_PRACTICE);
   router.get('/pay/:token/invoice.pdf', pdfLimit, async (req, res) => {
     const link = await openLink(services, req.params.token);
+    const letters = lettersIn(link.invoice);
+    if (letters > MOST_LETTERS_UNCOUNTED) {
+      await longPdfs.take(link.practice.id, letters);
+    }
     const takesCards = (await cardStanding(services, link.invoice)) !== 'off';
     const statement = await statementOf(services, link);
     const bytes = await invoicePdf(statement, { url: link.url, takesCards });
@@ -50,18 +60,7 @@ function routes({ router, signedIn }, services) {
     res.send(bytes);
   });
 
-  const cardCalls = localLimit(CARD_CALLS_PER_LINK);
-  const cardStep = step => async (req, res) => {
-    const link = await openLink(services, req.params.token);
-    await cardCalls.take(req.params.token);
-    const { cardPage, outcome } = await step(services, link);
-    res.redirect(
-      303,
-      cardPage ?? link.url + (outcome ? `?card=${outcome}` : ''),
-    );
-  };
-  router.post('/pay/:token/card', cardStep(startPaying));
-  router.get('/pay/:token/return', cardStep(finishPaying));
+  cardRoutes(router, policy, services);
 
   router.use('/pay', refuseUnknownRoute, showProblem(policy, services.logger));
 }

@@ -181,3 +181,16 @@ test('the statement, the PDF, the page and the server agree on every figure', ()
     }),
     { seed: 4, numRuns: 40 },
   ));
+
+test('unbroken text prints whole, and a long invoice is drawn only so often', async () => {
+  const description = 'W0123456789'.repeat(45);
+  const lines = Array(21).fill({ description, qty: 1, unitMinor: 100 });
+  const own = await billingPractice(server);
+  const [long, usual] = [await own.issue({ lines }), await own.issue()];
+  const printed = (await pagesOf(long)).join('').replace(/\s/g, '');
+  expect(printed.split(description)).toHaveLength(lines.length + 1);
+
+  await Promise.all(Array.from({ length: 18 }, long.pdf));
+  await expect(long.pdf()).rejects.toThrow('answered 429');
+  expect((await pagesOf(usual)).join()).toContain('FH-0002');
+});

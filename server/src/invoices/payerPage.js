@@ -9,7 +9,7 @@ const read = name => readAsset(`pay/${name}`, 'utf8');
 const STYLE = read('style.css');
 const LAYOUT = read('layout.mustache');
 const INVOICE = read('invoice.mustache');
-const PROBLEM = read('problem.mustache');
+const NOTICE = read('notice.mustache');
 
 // Mustache escapes slashes too, which would leave the links unreadable.
 const escape = value => String(value).split('/').map(Mustache.escape).join('/');
@@ -87,6 +87,16 @@ export function payerPage(statement, { url, pdfUrl }, { card, outcome }) {
   });
 }
 
+/** How a card payment ended, with nothing of the invoice, for one who lacks its link. */
+export const cardOutcomePage = ({ taken, outcome = 'unconfirmed' }) =>
+  render(NOTICE, {
+    pageTitle: taken ? 'Thank you' : 'Your card payment',
+    advice: [
+      taken ? 'There is no need to pay again.' : CARD_NOTICES.get(outcome),
+      'To see your invoice or receipt, open its link or scan its code again.',
+    ],
+  });
+
 const PROBLEMS = {
   badLink: {
     pageTitle: 'This link doesn’t open an invoice',
@@ -107,5 +117,5 @@ export const showProblem = (policy, logger) => (error, req, res, _next) => {
   }
   const problem = PROBLEMS[[400, 404].includes(status) ? 'badLink' : 'other'];
   res.status(status).set(headers).type('html');
-  policy(req, res, () => res.send(render(PROBLEM, problem)));
+  policy(req, res, () => res.send(render(NOTICE, problem)));
 };

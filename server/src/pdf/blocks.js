@@ -14,14 +14,36 @@ const printable = words =>
     .normalize()
     .replace(/[^\P{Cc}\n]/gu, ' ');
 
+// A word this long may not fit its column.
+const LONG_WORD = /[^\s/-]{40,}/g;
+const LETTER = /\P{M}\p{M}*|\p{M}+/gu;
+// Letters side by side can be a little wider than their widths add up to.
+const KERNING_ROOM = 0.97;
+
+// PDFKit would cut it by shaping one beginning after another, which takes seconds.
+function cutToFit(doc, word, width) {
+  let used = 0;
+  return word.replace(LETTER, letter => {
+    const own = doc.widthOfString(letter);
+    const fits = used + own <= width * KERNING_ROOM;
+    used = fits ? used + own : own;
+    return fits ? letter : `\n${letter}`;
+  });
+}
+
 export function text(words, face = TYPE.body, align = 'left') {
-  const content = printable(words);
+  const whole = printable(words);
+  const content = (doc, width) =>
+    whole.replace(LONG_WORD, word => cutToFit(doc, word, width));
   const styled = doc => doc.font(face.font).fontSize(face.size);
   const options = width => ({ width, align, lineGap: LINE_GAP });
   const write = (doc, x, y, settings) =>
-    styled(doc).fillColor(face.color).text(content, x, y, settings).y;
+    styled(doc)
+      .fillColor(face.color)
+      .text(content(doc, settings.width), x, y, settings).y;
   return {
-    height: (doc, width) => styled(doc).heightOfString(content, options(width)),
+    height: (doc, width) =>
+      styled(doc).heightOfString(content(doc, width), options(width)),
     draw: (doc, x, y, width) =>
       write(doc, x, y, { ...options(width), height: Infinity }),
     run: (doc, x, y, width) => write(doc, x, y, options(width)),

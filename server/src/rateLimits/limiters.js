@@ -57,7 +57,7 @@ export function localLimit({ count, perMs }) {
     points: count,
     duration: perMs / 1000,
   });
-  return { take: key => limiter.consume(key).catch(refuse) };
+  return { take: (key, uses) => limiter.consume(key, uses).catch(refuse) };
 }
 
 /** Middleware that holds each client to a limit. */
