@@ -61,6 +61,22 @@ test.each([
   expect(invoices.map(each => each.number)).toEqual(numbers);
 });
 
+test('a name finds the invoices of all who share it, deleted or not', async () => {
+  const joneses = await scene.act(tx =>
+    tx.saveAll(
+      'patient',
+      Array.from({ length: 60 }, (_, at) =>
+        aPatient({ firstName: `Ann ${100 + at}`, lastName: 'Jones' }),
+      ),
+    ),
+  );
+  await scene.issue({ patientId: joneses.at(-1).id });
+  await scene.issue({ patientId: joneses[0].id, discountMinor: 6000 });
+  await scene.save('patient', { id: joneses[0].id, archived: true });
+  const { invoices } = await list({ text: 'jones' });
+  expect(invoices.map(each => each.number)).toEqual(['FH-0003', 'FH-0002']);
+});
+
 test('a list comes a page at a time, newest first', async () => {
   await scene.issue();
   await scene.issue();

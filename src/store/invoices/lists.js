@@ -2,11 +2,12 @@ import { splitInvoiceNumber } from '@footround/domain/invoices/numbers';
 import { LIMITS } from '@footround/domain/limits';
 import { fullName } from '@footround/domain/records/patient';
 import { defineQuery } from '../defineQuery.js';
-import { matchingPatientIds } from '../patients/search.js';
+import { deletedPatientIds, matchingPatientIds } from '../patients/search.js';
 import { LIST } from '../tables.js';
 
 const LISTED = ['invoice', 'patient'];
-const MOST_PATIENTS_SEARCHED = 40;
+// More than share any one name. Only a lone first letter can match more.
+const MOST_PATIENTS_SEARCHED = 500;
 const NEWEST_FIRST = 'ORDER BY listedAt DESC, seq DESC';
 
 const withStatus = status =>
@@ -53,11 +54,16 @@ async function search(db, text, limit) {
   if (numbered.invoices.length) {
     return numbered;
   }
-  const patientIds = await matchingPatientIds(db, text, MOST_PATIENTS_SEARCHED);
+  const patientIds = [
+    ...(await matchingPatientIds(db, text, MOST_PATIENTS_SEARCHED)),
+    ...(await deletedPatientIds(db, text)),
+  ];
+  // The page is chosen in the index, so that only its own records are read.
   return pageOfInvoices(
     db,
-    `WHERE patientId IN ${LIST} ${NEWEST_FIRST}`,
-    [JSON.stringify(patientIds)],
+    `WHERE rowid IN (SELECT rowid FROM invoices
+       WHERE patientId IN ${LIST} ${NEWEST_FIRST} LIMIT ?) ${NEWEST_FIRST}`,
+    [JSON.stringify(patientIds), limit + 1],
     limit,
   );
 }

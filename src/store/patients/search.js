@@ -6,6 +6,7 @@ export const PATIENTS_PER_PAGE = 30;
 
 const AFTER_ANY_LETTER = '\uffff';
 const TERMS_COUNTED = 500;
+const HAS_TERM = "AND instr(' ' || search, ' ' || ?) ";
 
 const rangeOf = beginning => [beginning, beginning + AFTER_ANY_LETTER];
 
@@ -30,9 +31,9 @@ async function idsMatching(db, beginnings, limit) {
   const rows = await db.rows(
     `SELECT DISTINCT patientId FROM patientTerms
      WHERE term >= ? AND term < ?
-     ${"AND instr(' ' || search, ?) ".repeat(others.length)}
+     ${HAS_TERM.repeat(others.length)}
      ORDER BY term, search LIMIT ?`,
-    [...rangeOf(rarest), ...others.map(beginning => ` ${beginning}`), limit],
+    [...rangeOf(rarest), ...others, limit],
   );
   return rows.map(row => row.patientId);
 }
@@ -44,6 +45,19 @@ export async function matchingPatientIds(db, text, limit) {
     ids.push(...(await idsMatching(db, reading, limit)));
   }
   return [...new Set(ids)].slice(0, limit);
+}
+
+/** As matchingPatientIds, among the few deleted patients whose records are kept. */
+export async function deletedPatientIds(db, text) {
+  const ids = [];
+  for (const reading of searchReadings(text)) {
+    const rows = await db.rows(
+      `SELECT id FROM patients WHERE archived = 1 ${HAS_TERM.repeat(reading.length)}`,
+      reading,
+    );
+    ids.push(...rows.map(row => row.id));
+  }
+  return ids;
 }
 
 async function find(db, text, limit) {

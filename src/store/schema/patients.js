@@ -14,6 +14,7 @@ const DROP_TERMS = `DELETE FROM patientTerms
 export default [
   recordTable('patients', ['dob', 'postcode', 'archived'], ['search TEXT']),
   'CREATE INDEX patients_listed ON patients (search) WHERE archived = 0',
+  'CREATE INDEX patients_deleted ON patients (search, id) WHERE archived = 1',
   'CREATE INDEX patients_by_birth ON patients (dob) WHERE archived = 0',
   'CREATE INDEX patients_by_change ON patients (updatedAt) WHERE archived = 0',
   // A row for each word of a listed patient's `search`, so that a search reads
