@@ -161,6 +161,7 @@ test('the likeliest template follows the visit or invoice', () => {
   expect(forInvoice('issued', '2027-07-01')).toBe('overdue');
   expect(forInvoice('paid', '2027-07-01')).toBe('receipt');
   expect(forInvoice('void', '2027-07-01')).toBeUndefined();
+  expect(templatesForInvoice({ status: 'paid', paidMinor: 0 })).toEqual([]);
 });
 
 test('any text survives an Android app that decodes before it splits', () => {

@@ -1,5 +1,5 @@
 import { daysBetween, localDay } from '../days.js';
-import { isOverdue } from '../invoices/balance.js';
+import { isOverdue, isUnpaid } from '../invoices/balance.js';
 import { TEMPLATES } from './templates.js';
 
 const REMIND_WITHIN_DAYS = 2;
@@ -23,7 +23,11 @@ export function templatesForInvoice(invoice, today) {
   if (isOverdue(invoice, today)) {
     return ['overdue', 'invoice'];
   }
-  return { issued: ['invoice'], paid: ['receipt'] }[invoice.status] ?? [];
+  if (isUnpaid(invoice)) {
+    return ['invoice'];
+  }
+  // A free visit has no payment to give thanks for.
+  return invoice.status === 'paid' && invoice.paidMinor !== 0 ? ['receipt'] : [];
 }
 
 /** What there is to write to a patient about, as `{ label, about }`. */

@@ -1,7 +1,10 @@
 import { NavigationContext } from '@react-navigation/native';
 import { memo, useCallback, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { DOUBLE_TAP_MS } from '../../hooks/useAfterDoubleTap.js';
+import {
+  DOUBLE_TAP_MS,
+  useAfterDoubleTap,
+} from '../../hooks/useAfterDoubleTap.js';
 import { SheetsContext } from '../../hooks/useSheets.js';
 import ConfirmSheet from './ConfirmSheet.jsx';
 import Covered from './Covered.jsx';
@@ -18,9 +21,16 @@ const OpenSheet = memo(({ sheet: { Component, props, navigation, close } }) => (
   </NavigationContext>
 ));
 
+// A sheet's button lies just over the screen's, which a second tap must not reach.
+const SecondTapCatcher = () =>
+  !useAfterDoubleTap() && (
+    <View collapsable={false} style={StyleSheet.absoluteFill} />
+  );
+
 /** Draws the stack of open sheets over its children; see hooks/useSheets.js. */
 export default function SheetHost({ children }) {
   const [stack, setStack] = useState([]);
+  const [lastClosed, setLastClosed] = useState(null);
   const opened = useRef(0);
   const newest = useRef(null);
 
@@ -41,6 +51,7 @@ export default function SheetHost({ children }) {
         function close(result) {
           newest.current = null;
           setStack(sheets => sheets.filter(sheet => sheet.key !== key));
+          setLastClosed(key);
           resolve(result);
         }
         Keyboard.dismiss();
@@ -63,6 +74,7 @@ export default function SheetHost({ children }) {
             <OpenSheet sheet={sheet} />
           </Covered>
         ))}
+        {lastClosed && <SecondTapCatcher key={lastClosed} />}
       </View>
     </SheetsContext>
   );

@@ -1,6 +1,7 @@
 import { addressOf } from '@footround/domain/messages/recipients';
 import { TEMPLATES } from '@footround/domain/messages/templates';
 import { useState } from 'react';
+import { useAfterDoubleTap } from '../../hooks/useAfterDoubleTap.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { useToast } from '../../hooks/useToast.js';
 import { readyMessage } from '../../store/messages/readyMessages.js';
@@ -44,6 +45,7 @@ export default function ComposeSheet({ about: opened, close }) {
   const [edits, setEdits] = useState({});
   const [textProblem, setTextProblem] = useState();
   const toast = useToast();
+  const takesTaps = useAfterDoubleTap();
   const send = useSendMessage({
     onError: ({ code, message }) =>
       code === 'text' ? setTextProblem(message) : toast.error(message),
@@ -93,6 +95,7 @@ export default function ComposeSheet({ about: opened, close }) {
             label={CHANNELS[channel].action}
             icon="send"
             busy={send.busy}
+            ready={takesTaps}
             disabled={Boolean(ready.blocked || query.error)}
             onPress={sendAndClose}
           />

@@ -13,6 +13,7 @@ import {
   Text,
 } from '../../../components/common/index.js';
 import { useAction } from '../../../hooks/useAction.js';
+import { useAfterDoubleTap } from '../../../hooks/useAfterDoubleTap.js';
 import { useMoney } from '../../../hooks/useMoney.js';
 import { useZodForm } from '../../../hooks/useZodForm.js';
 import { voidInvoice } from '../../../store/invoices/invoiceActions.js';
@@ -60,6 +61,7 @@ export default function VoidSheet({ invoice, payments, twin, reason, close }) {
   const money = useMoney();
   const byHandMinor = sumOf(heldByHand(payments));
   const byCardMinor = sumOf(payments) - byHandMinor - invoice.refundingMinor;
+  const ready = useAfterDoubleTap();
   const voiding = useAction(voidInvoice);
   const { control, handleSubmit, watch, formState } = useZodForm(
     schemaFor(byHandMinor > 0),
@@ -85,6 +87,7 @@ export default function VoidSheet({ invoice, payments, twin, reason, close }) {
           label={`Void ${invoice.number}`}
           variant="danger"
           busy={voiding.busy}
+          ready={ready}
           onPress={submit}
         />
       }

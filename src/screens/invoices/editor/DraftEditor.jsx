@@ -11,6 +11,7 @@ import {
   Row,
   Screen,
 } from '../../../components/common/index.js';
+import { useAfterDoubleTap } from '../../../hooks/useAfterDoubleTap.js';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard.js';
 import { useMoney } from '../../../hooks/useMoney.js';
 import { useRuntime } from '../../../hooks/useRuntime.js';
@@ -56,6 +57,7 @@ export default function DraftEditor({
   const money = useMoney();
   const sheets = useSheets();
   const toast = useToast();
+  const ready = useAfterDoubleTap();
   // Fixed from the start, so that a second tap cannot make a second invoice.
   const [start] = useState(() => ({ id: uuid(), ...invoice }));
   const [triedEmpty, setTriedEmpty] = useState(false);
@@ -111,6 +113,7 @@ export default function DraftEditor({
             label="Save draft"
             variant="secondary"
             disabled={finish.busy}
+            ready={ready}
             onPress={save}
             style={styles.save}
           />
@@ -121,6 +124,7 @@ export default function DraftEditor({
                 : `Issue for ${money.brief(draft.totalMinor)}`
             }
             busy={finish.busy}
+            ready={ready}
             onPress={isEmpty ? () => setTriedEmpty(true) : issue}
             style={styles.issue}
           />

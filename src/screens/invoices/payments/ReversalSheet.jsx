@@ -13,6 +13,7 @@ import {
   Notice,
   Sheet,
 } from '../../../components/common/index.js';
+import { useAfterDoubleTap } from '../../../hooks/useAfterDoubleTap.js';
 import { useMoney } from '../../../hooks/useMoney.js';
 import { useToday } from '../../../hooks/useNow.js';
 import { useSyncStatus } from '../../../hooks/useSession.js';
@@ -61,6 +62,7 @@ export default function ReversalSheet({ invoice, payment, start, close }) {
   const today = useToday();
   const byCard = payment.method === 'card';
   const needsSignal = useSyncStatus(sync => byCard && !sync.online);
+  const ready = useAfterDoubleTap();
   const reversal = useReversal(payment);
   const owedBackMinor = toGiveBack(invoice);
   const schema = schemaFor(payment);
@@ -97,6 +99,7 @@ export default function ReversalSheet({ invoice, payment, start, close }) {
         <Button
           label={amountMinor ? `${verb} ${money.brief(amountMinor)}` : verb}
           busy={reversal.busy}
+          ready={ready}
           disabled={needsSignal}
           onPress={submit}
         />
