@@ -6,7 +6,7 @@ import { RuleError } from '../RuleError.js';
 import { balanceOf } from './balance.js';
 
 /** The gateway takes no refund below this. */
-export const LEAST_REFUND_MINOR = 100;
+const LEAST_REFUND_MINOR = 100;
 
 // These travel in an HTTP header, or are compared byte for byte.
 const pasted = prompt =>

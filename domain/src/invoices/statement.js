@@ -1,6 +1,7 @@
 // What an invoice shows, worked out once for the screen, the PDF and the page.
 import moment from 'moment';
 import { formatMoney } from '../money.js';
+import { callLink, formatPhone } from '../patients/phones.js';
 import { balanceOf, isOverdue, isUnpaid } from './balance.js';
 import { paymentName } from './tenders.js';
 import { invoiceTotals } from './totals.js';
@@ -53,7 +54,8 @@ function stateOf(invoice) {
 const sellerOf = seller => ({
   name: seller.practiceName,
   lines: filled([seller.displayName, seller.address]),
-  phone: seller.phone,
+  phone: formatPhone(seller.phone),
+  callLink: callLink(seller.phone),
   email: seller.email,
   registrations: facts({
     'Registration number': seller.regNumber,
@@ -82,11 +84,19 @@ export function bankDetails(practice, reference) {
 }
 
 /**
+ * `corrected` is the void invoice that this one replaces, if there is one.
  * `state` is draft, due, partPaid, paid or void. Each of `totals`, `payments`
  * and `balance` has `{ key, label, amountMinor, amount }`. It holds nothing that
  * a payer may not see: the reasons for a void or a reversal stay out.
  */
-export function invoiceStatement({ invoice, payments, practice, today }) {
+export function invoiceStatement({
+  invoice,
+  payments,
+  practice,
+  today,
+  visitDay,
+  corrected,
+}) {
   const currency = invoice.currency ?? practice.currency;
   const owedMinor = balanceOf(invoice);
   const balanceLabel = owedMinor < 0 ? 'Owed back' : 'Balance due';
@@ -97,6 +107,10 @@ export function invoiceStatement({ invoice, payments, practice, today }) {
     number: invoice.number,
     issuedOn: longDate(invoice.issuedAt),
     dueOn: longDate(invoice.dueAt),
+    about: facts({
+      'Date of visit': longDate(visitDay),
+      Replaces: corrected?.number,
+    }),
     seller: invoice.seller && sellerOf(invoice.seller),
     payer: invoice.billTo && payerOf(invoice),
     lines: invoice.lines.map(({ description, qty, unitMinor }) => ({

@@ -57,7 +57,7 @@ function letterhead({ seller, title }, { label, tone }) {
   return columns([[stack(from, 4)], [stack(what, 4), 150]]);
 }
 
-function parties({ payer, number, issuedOn, dueOn }) {
+function parties({ payer, number, issuedOn, dueOn, about }) {
   const to = stack([
     text('BILLED TO', TYPE.label),
     text(payer.name, TYPE.strong),
@@ -68,6 +68,7 @@ function parties({ payer, number, issuedOn, dueOn }) {
     { label: 'Invoice number', value: number },
     { label: 'Date of issue', value: issuedOn },
     { label: 'Due date', value: dueOn },
+    ...about,
   ];
   return columns([[to], [factList(facts, 86), 200]], 32);
 }

@@ -1,6 +1,7 @@
 import { invoiceStatement } from '@footround/domain/invoices/statement';
 import { formatMoney } from '@footround/domain/money';
 import fc from 'fast-check';
+import { anAppointment } from '../../../test/builders.js';
 import { billingPractice } from '../../../test/server/billingScene.js';
 import { startPdfReader } from '../../../test/server/pdfReader.js';
 import { startTestServer } from '../../../test/server/testServer.js';
@@ -15,6 +16,7 @@ beforeAll(async () => {
   practice = await billingPractice(server, {
     practice: {
       address: '12 Corve Street',
+      phone: '+447700900123',
       vatRegistered: true,
       vatNumber: 'GB123456789',
     },
@@ -42,7 +44,7 @@ test('£57.48 less £5.75 at 21% VAT is £62.59, with all that an accountant loo
   const { number } = await invoice.data();
   expect(
     missingFrom(await textOf(invoice), [
-      'Heel & Toe Meera Shah 12 Corve Street VAT number: GB123456789',
+      'Heel & Toe Meera Shah 12 Corve Street 07700 900123 VAT number: GB123456789',
       "Siân O'Neill 4 Mill Lane, Ludlow SY8 1AA",
       `Invoice number ${number} Date of issue 16 June 2027 Due date 30 June 2027`,
       'Subtotal £57.48 Discount -£5.75 Total before VAT £51.73 VAT at 21% £10.86 Total £62.59',
@@ -51,6 +53,29 @@ test('£57.48 less £5.75 at 21% VAT is £62.59, with all that an accountant loo
       invoice.url,
     ]),
   ).toEqual([]);
+});
+
+test('a corrected copy says which visit it is for, and what it replaces', async () => {
+  const { id: appointmentId } = await practice.save(
+    'appointment',
+    anAppointment({
+      patientId: practice.patientId,
+      start: '2027-06-15T23:30:00Z',
+    }),
+  );
+  const wrong = await practice.issue({ appointmentId });
+  await wrong.makeVoid('Wrong amount');
+  const copy = await practice.issue({ appointmentId, correctsId: wrong.id });
+  const { number } = await wrong.data();
+  const facts = new RegExp(
+    `Date of visit\\s*16 June 2027\\s*Replaces\\s*${number}`,
+  );
+  expect(await textOf(copy)).toMatch(facts);
+  const page = await copy.page();
+  expect(page.text).toMatch(facts);
+  expect(page.querySelector('[href="tel:+447700900123"]').text).toBe(
+    '07700 900123',
+  );
 });
 
 test('paid, it is a receipt; void, it says so', async () => {

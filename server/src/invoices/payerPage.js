@@ -46,7 +46,7 @@ const CARD_NOTICES = new Map(
     unavailable:
       'Card payments are not working just now, and no money was taken. Please try again later.',
     unconfirmed:
-      'We can’t check your card payment just now. If it went through, it will show here soon. Please look again later before paying a second time.',
+      'We can’t check your card payment just now. If it went through, it will show on your invoice soon. Please look again later before paying a second time.',
   }),
 );
 
@@ -83,7 +83,6 @@ export function payerPage(statement, { url, pdfUrl }, { card, outcome }) {
     cardNotice: CARD_NOTICES.get(outcome),
     noWayToPay: card === 'off' && !bank.length,
     emailParts: seller.email?.split(/(?=@)/),
-    dial: seller.phone?.replace(/[^\d+]/g, ''),
   });
 }
 

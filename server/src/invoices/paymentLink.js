@@ -40,14 +40,18 @@ export async function openLink({ records, links }, token) {
 }
 
 export async function statementOf({ records, now }, { practice, invoice }) {
-  const payments = await records
-    .read(practice.id)
-    .where('payment', 'invoiceId', invoice.id);
+  const account = records.read(practice.id);
+  const { id, appointmentId, correctsId } = invoice;
+  const payments = await account.where('payment', 'invoiceId', id);
+  const visit =
+    appointmentId && (await account.get('appointment', appointmentId));
   return invoiceStatement({
     // A payment may have come in since the invoice was read.
     invoice: { ...invoice, ...settlement(invoice, payments) },
     payments,
     practice,
     today: dayIn(practice.timeZone, now()),
+    visitDay: visit && dayIn(practice.timeZone, visit.start),
+    corrected: correctsId && (await account.get('invoice', correctsId)),
   });
 }
