@@ -1,7 +1,7 @@
 // Jest's stand-ins for the native side of the libraries that screens use.
 import 'react-native-gesture-handler/jestSetup.js';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -26,6 +26,9 @@ jest.mock('../src/sync/createRuntime.js', () => {
 });
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// The library's own waits a turn first, in which a timer can fire outside act.
+afterEach(cleanupAsync);
 
 // Unmounting leaves Redux a last batch of notices, due within 600 ms.
 afterAll(() => sleep(650));

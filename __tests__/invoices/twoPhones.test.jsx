@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { workingInvoice } from '../../src/store/invoices/details.js';
 import { payInFull } from '../../src/store/invoices/invoiceActions.js';
 import { recordPayment } from '../../src/store/invoices/paymentActions.js';
@@ -14,12 +14,14 @@ import { press, signedInRuntime } from '../../test/renderApp.jsx';
 
 /** Does the same on this phone with no signal and on another, then syncs both. */
 async function onBothPhones(app, action, argument) {
-  const other = await signedInRuntime({ backend: app.backend });
+  const other = await act(() => signedInRuntime({ backend: app.backend }));
   await app.setOnline(false);
   await app.act(action, argument);
-  await other.store.act(action, argument);
-  await other.syncNow();
-  await other.stop();
+  await act(async () => {
+    await other.store.act(action, argument);
+    await other.syncNow();
+    await other.stop();
+  });
   await app.setOnline(true);
   await app.sync();
 }

@@ -26,7 +26,10 @@ test('a message sent offline is logged once for a double tap, and syncs', async 
   const app = await compose();
   await app.setOnline(false);
   await fill('Message', 'I have your cream.');
-  const send = screen.getByRole('button', { name: 'Open in Messages' });
+  const send = await screen.findByRole('button', {
+    name: 'Open in Messages',
+    disabled: false,
+  });
   fireEvent.press(send);
   fireEvent.press(send);
   await settle();

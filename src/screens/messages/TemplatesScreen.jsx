@@ -8,6 +8,7 @@ import {
   ListRow,
   Loaded,
   Screen,
+  Text,
 } from '../../components/common/index.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { wordings } from '../../store/messages/templates.js';
@@ -36,7 +37,12 @@ export default function TemplatesScreen({ navigation }) {
     <ListRow
       key={kind}
       icon={ICONS[kind]}
-      title={TEMPLATES[kind].label}
+      title={
+        // Any larger, and "Recommendation" breaks on a small phone.
+        <Text variant="strong" maxFontSizeMultiplier={1.6}>
+          {TEMPLATES[kind].label}
+        </Text>
+      }
       subtitle={query.data[kind]}
       subtitleLines={2}
       trailing={

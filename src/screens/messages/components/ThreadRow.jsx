@@ -8,6 +8,7 @@ import {
   Row,
   Text,
 } from '../../../components/common/index.js';
+import { useCramped } from '../../../hooks/useCramped.js';
 import { formatRelativeDay, formatTime } from '../../../utils/dates.js';
 
 const LEAST_NAME_WIDTH = 100;
@@ -36,11 +37,12 @@ export default function ThreadRow({
   today,
   onPress,
 }) {
+  const cramped = useCramped();
   const flexBasis = LEAST_NAME_WIDTH * useWindowDimensions().fontScale;
   return (
     <Card onPress={onPress}>
       <Row>
-        <Avatar name={name} />
+        {!cramped && <Avatar name={name} />}
         <Column gap="xs" fill>
           <Row gap="xs" align="baseline" wrap>
             <Text
