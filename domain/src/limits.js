@@ -14,8 +14,8 @@ export const LIMITS = {
   invoiceSeq: 99_999_999,
   recordChars: 400_000,
   batchWrites: 500,
-  // UTF-8 spends up to three bytes a character, so this fits in bodyBytes.
-  batchChars: 1_000_000,
+  // Well inside bodyBytes, and sent before the app's timeout at 64 kbit/s.
+  batchChars: 240_000,
   bodyBytes: 5 * 1024 * 1024,
   // The stored records that one batch may name, with their parents.
   batchStoredBytes: 16 * 1024 * 1024,

@@ -24,6 +24,8 @@ export async function migrate(connection) {
     await sql('PRAGMA journal_mode = WAL');
     // A save that was shown as done must outlive a flat battery.
     await sql('PRAGMA synchronous = FULL');
+    // In KB. The usual 2 MB cannot hold what one page of a download changes.
+    await sql('PRAGMA cache_size = -16000');
   });
   if (format < MIGRATIONS.length) {
     await connection.transaction(async sql => {
