@@ -7,10 +7,6 @@ import { stands, twinAmong } from '../invoices/twins.js';
 const firstSent = (writes, type) =>
   writes.filter(write => write.type === type && write.base !== write.updatedAt);
 
-const oneOfEach = (records, keyOf) => [
-  ...new Map(records.map(record => [keyOf(record), record])).values(),
-];
-
 function invoicedTwice(set, writes) {
   const doubled = firstSent(writes, 'invoice')
     .filter(({ id }) => !stands(set.original('invoice', id)?.data))
@@ -18,30 +14,41 @@ function invoicedTwice(set, writes) {
     .filter(invoice =>
       twinAmong(set.where('invoice', 'patientId', invoice.patientId), invoice),
     );
-  return oneOfEach(doubled, each => each.appointmentId ?? each.correctsId);
+  const byWork = doubled.map(each => [
+    each.appointmentId ?? each.correctsId,
+    each,
+  ]);
+  return [...new Map(byWork).values()];
+}
+
+// One phone alone knows when it takes too much.
+function hasTwoWriters(set, { id, status }) {
+  const writerOf = (type, recordId) => set.record(type, recordId).meta?.device;
+  const writers = set
+    .where('payment', 'invoiceId', id)
+    .map(payment => writerOf('payment', payment.id));
+  if (status === 'void') {
+    writers.push(writerOf('invoice', id));
+  }
+  return new Set(writers).size > 1;
 }
 
 function paidTwice(set, writes) {
-  const writerOf = (type, id) => set.record(type, id).meta?.device;
-
-  // One phone alone knows when it takes too much.
-  function crossed({ id, invoiceId }) {
-    const writers = set
-      .where('payment', 'invoiceId', invoiceId)
-      .map(payment => writerOf('payment', payment.id));
-    if (set.data('invoice', invoiceId).status === 'void') {
-      writers.push(writerOf('invoice', invoiceId));
-    }
-    return writers.some(writer => writer !== writerOf('payment', id));
-  }
-
-  const invoiceOf = payment => set.data('invoice', payment.invoiceId);
-  const surplus = firstSent(writes, 'payment')
+  const newlyPaid = firstSent(writes, 'payment')
     .filter(({ id }) => !set.original('payment', id))
     .map(({ id }) => set.data('payment', id))
     .filter(payment => payment.amountMinor > 0 && !payment.releasedById)
-    .filter(payment => balanceOf(invoiceOf(payment)) < 0 && crossed(payment));
-  return oneOfEach(surplus, each => each.invoiceId).map(invoiceOf);
+    .map(payment => payment.invoiceId);
+  const voidedUnaware = firstSent(writes, 'invoice')
+    .filter(({ id }) => stands(set.original('invoice', id)?.data))
+    .filter(({ data }) => data?.status === 'void')
+    .filter(
+      ({ id, data }) => data.paidMinor < set.data('invoice', id).paidMinor,
+    )
+    .map(({ id }) => id);
+  return [...new Set([...newlyPaid, ...voidedUnaware])]
+    .map(id => set.data('invoice', id))
+    .filter(invoice => balanceOf(invoice) < 0 && hasTwoWriters(set, invoice));
 }
 
 /** Calls `report(invoiceId, kind)` for each double that these writes made. */

@@ -54,6 +54,19 @@ test('so is card money for a void invoice', async () => {
   expect(reported()).toEqual(['paidTwice']);
 });
 
+test.each([
+  [0, ['paidTwice']],
+  [5500, []],
+])(
+  'a void by a phone that knew of %ip of the money reports %j',
+  async (paidMinor, kinds) => {
+    const { id } = await scene.a.save('invoice', bill(), 1);
+    await scene.b.save('payment', inFull(id), 2);
+    await scene.a.save('invoice', { id, status: 'void', paidMinor }, 3);
+    expect(reported()).toEqual(kinds);
+  },
+);
+
 test('part payments on two phones, and too much taken on one, are not', async () => {
   const shared = await scene.a.save('invoice', bill(), 1);
   await scene.a.save('payment', inFull(shared.id, { amountMinor: 2000 }), 2);

@@ -85,7 +85,7 @@ const WORDS = {
   }),
   paidTwice: conflict => ({
     title: 'A payment came that wasn’t owed',
-    body: `${conflict.invoice?.number ?? 'The invoice'} was already paid or void. Reverse a payment that was recorded twice, or give the money back.`,
+    body: `${conflict.invoice?.number ?? 'The invoice'} is void, or was already paid. Reverse a payment that was recorded twice, or give the money back.`,
     dismiss: 'Got it',
     open: toInvoice(conflict),
   }),
