@@ -30,6 +30,11 @@ test('an invoice is sent with its link, and its receipt once the payment has syn
     { invoiceId, body: expect.stringContaining(paymentLinkUrl) },
     { invoiceId, template: 'receipt', body: expect.stringContaining(pdfUrl) },
   ]);
+  const history = screen.getAllByText(/^(Invoice|Receipt) message$/);
+  expect(history.map(row => row.props.children)).toEqual([
+    'Invoice message',
+    'Receipt message',
+  ]);
 });
 
 test('an overdue invoice is chased only once consent is recorded', async () => {
@@ -48,4 +53,16 @@ test('an overdue invoice is chased only once consent is recorded', async () => {
   expect(await app.all('message')).toMatchObject([
     { template: 'overdue', body: expect.stringContaining('£55.00 is still') },
   ]);
+});
+
+test('consent withdrawn while the message is open stops it', async () => {
+  const app = await openInvoice({ patient: aTextablePatient() });
+  await press('Send invoice');
+  await screen.findByRole('button', {
+    name: 'Open in Messages',
+    disabled: false,
+  });
+  const { id } = app.seeded.patient;
+  await app.act(tx => tx.save('patient', { id, consentMessaging: false }));
+  expect(button('Open in Messages')).toBeDisabled();
 });

@@ -2,6 +2,7 @@ import { balanceOf, sumOf } from '@footround/domain/invoices/balance';
 import { newDraft, priced } from '@footround/domain/invoices/drafting';
 import { heldByHand } from '@footround/domain/invoices/heldMoney';
 import { defineQuery } from '../defineQuery.js';
+import { invoiceMessages } from '../messages/threads.js';
 import {
   invoiceForVisit,
   mustGet,
@@ -26,7 +27,7 @@ async function renumberingOf(db, invoiceId) {
 
 /** An invoice with all that its screen shows, or null. */
 export const invoiceDetails = defineQuery(
-  [...BILLING, 'conflict', 'outbox'],
+  [...BILLING, 'conflict', 'message', 'outbox'],
   async (db, invoiceId) => {
     const invoice = await db.get('invoice', invoiceId);
     if (!invoice) {
@@ -41,6 +42,7 @@ export const invoiceDetails = defineQuery(
       invoice,
       patient: await db.get('patient', invoice.patientId),
       payments: await paymentsOf(db, invoiceId),
+      messages: await invoiceMessages(db, invoiceId),
       linkRefusal: refusal?.reason ?? null,
       renumbering: await renumberingOf(db, invoiceId),
       corrects: await db.get('invoice', invoice.correctsId),

@@ -1,5 +1,6 @@
 import { heldPayments } from '@footround/domain/invoices/heldMoney';
 import { paymentName, tenderOf } from '@footround/domain/invoices/tenders';
+import { TEMPLATES } from '@footround/domain/messages/templates';
 import { StyleSheet } from 'react-native';
 import {
   Button,
@@ -8,6 +9,7 @@ import {
   ListRow,
 } from '../../../components/common/index.js';
 import { lookOf } from '../../../components/invoices/invoiceStatus.js';
+import { CHANNELS } from '../../../components/messages/channels.js';
 import { space } from '../../../styles/theme.js';
 import { formatDate } from '../../../utils/dates.js';
 import { dotted } from '../../../utils/words.js';
@@ -56,24 +58,56 @@ function PaymentEntry({ payment, held, onReverse }) {
   );
 }
 
+const MessageEntry = ({
+  message: { template, channel, recipientName, sentAt },
+}) => (
+  <ListRow
+    icon={CHANNELS[channel].icon}
+    tone="neutral"
+    title={`${TEMPLATES[template]?.label ?? 'A'} message`}
+    subtitle={dotted(
+      formatDate(sentAt),
+      recipientName && `To ${recipientName}`,
+    )}
+  />
+);
+
+const VoidEntry = ({ invoice: { voidedAt, voidReason } }) => (
+  <ListRow
+    icon={lookOf('void').icon}
+    tone="danger"
+    title="Voided"
+    subtitle={dotted(voidedAt && formatDate(voidedAt), voidReason)}
+  />
+);
+
 /** All that has happened to an invoice, oldest first. */
 export default function InvoiceHistory({ details, onReverse }) {
-  const { invoice, payments, renumbering, corrects } = details;
+  const { invoice, payments, messages, renumbering, corrects } = details;
   const held = heldPayments(payments);
-  const cameAfterVoid = payment =>
-    Boolean(invoice.voidedAt) &&
-    (payment.recordedAt ?? payment.at) >= invoice.voidedAt;
-  const entries = afterVoid =>
-    payments
-      .filter(payment => cameAfterVoid(payment) === afterVoid)
-      .map(payment => (
+  const entries = [
+    invoice.status === 'void' && {
+      at: invoice.voidedAt ?? invoice.issuedAt,
+      row: <VoidEntry key="void" invoice={invoice} />,
+    },
+    ...payments.map(payment => ({
+      at: payment.recordedAt ?? payment.at,
+      row: (
         <PaymentEntry
           key={payment.id}
           payment={payment}
           held={held.find(each => each.id === payment.id)}
           onReverse={onReverse}
         />
-      ));
+      ),
+    })),
+    ...messages.map(message => ({
+      at: message.sentAt,
+      row: <MessageEntry key={message.id} message={message} />,
+    })),
+  ]
+    .filter(Boolean)
+    .sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
 
   return (
     <ListGroup title="History">
@@ -87,19 +121,7 @@ export default function InvoiceHistory({ details, onReverse }) {
           renumbering && `First numbered ${renumbering.oldNumber}`,
         )}
       />
-      {entries(false)}
-      {invoice.status === 'void' && (
-        <ListRow
-          icon={lookOf('void').icon}
-          tone="danger"
-          title="Voided"
-          subtitle={dotted(
-            invoice.voidedAt && formatDate(invoice.voidedAt),
-            invoice.voidReason,
-          )}
-        />
-      )}
-      {entries(true)}
+      {entries.map(entry => entry.row)}
     </ListGroup>
   );
 }
