@@ -1,7 +1,8 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../styles/theme.js';
 import ChoiceChip from './ChoiceChip.jsx';
 import Field from './Field.jsx';
+import SideScroll from './SideScroll.jsx';
 
 /**
  * Chooses one of `options` (`{ value, label, count?, icon? }`), or a list of
@@ -35,7 +36,7 @@ export default function ChoiceChips({
     <View
       role={multiple ? 'group' : 'radiogroup'}
       aria-label={name ?? field.label}
-      style={[styles.chips, scroll ? styles.inGutters : styles.wrapped]}
+      style={[styles.chips, !scroll && styles.wrapped]}
     >
       {options.map(({ value: option, ...chip }) => (
         <ChoiceChip
@@ -52,18 +53,7 @@ export default function ChoiceChips({
 
   return (
     <Field {...field}>
-      {scroll ? (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.strip}
-        >
-          {chips}
-        </ScrollView>
-      ) : (
-        chips
-      )}
+      {scroll ? <SideScroll>{chips}</SideScroll> : chips}
     </Field>
   );
 }
@@ -71,6 +61,4 @@ export default function ChoiceChips({
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', columnGap: space.sm },
   wrapped: { flexWrap: 'wrap' },
-  inGutters: { paddingHorizontal: space.lg },
-  strip: { flexGrow: 0, marginHorizontal: -space.lg },
 });

@@ -34,6 +34,7 @@ export { default as SearchField } from './SearchField.jsx';
 export { default as SectionCard } from './SectionCard.jsx';
 export { default as SectionTitle } from './SectionTitle.jsx';
 export { default as Sheet } from './Sheet.jsx';
+export { default as SideScroll } from './SideScroll.jsx';
 export { default as StatTile } from './StatTile.jsx';
 export { default as Stepper } from './Stepper.jsx';
 export { default as SwitchRow } from './SwitchRow.jsx';

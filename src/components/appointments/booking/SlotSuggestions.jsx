@@ -1,8 +1,15 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useToday } from '../../../hooks/useNow.js';
 import { colors, radius, space } from '../../../styles/theme.js';
 import { formatRelativeDay, formatTime } from '../../../utils/dates.js';
-import { Field, Loading, Row, Tappable, Text } from '../../common/index.js';
+import {
+  Field,
+  Loading,
+  Row,
+  SideScroll,
+  Tappable,
+  Text,
+} from '../../common/index.js';
 import { formatStart } from '../visitWords.js';
 
 const LABEL = 'Free slots';
@@ -52,19 +59,8 @@ export default function SlotSuggestions({ query, value, onChange }) {
   return (
     <Field label={LABEL}>
       {slots ? (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.strip}
-        >
-          <Row
-            role="radiogroup"
-            aria-label={LABEL}
-            gap="sm"
-            align="stretch"
-            style={styles.tiles}
-          >
+        <SideScroll>
+          <Row role="radiogroup" aria-label={LABEL} gap="sm" align="stretch">
             {slots.map(slot => (
               <SlotTile
                 key={slot.start}
@@ -75,7 +71,7 @@ export default function SlotSuggestions({ query, value, onChange }) {
               />
             ))}
           </Row>
-        </ScrollView>
+        </SideScroll>
       ) : (
         <Loading count={1} height={TILE_HEIGHT} />
       )}
@@ -84,8 +80,6 @@ export default function SlotSuggestions({ query, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, marginHorizontal: -space.lg },
-  tiles: { paddingHorizontal: space.lg },
   tile: {
     minWidth: 100,
     minHeight: TILE_HEIGHT,

@@ -1,7 +1,11 @@
 import { placeholdersFor } from '@footround/domain/messages/placeholders';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { ChoiceChip, Field, Row } from '../../../components/common/index.js';
-import { space } from '../../../styles/theme.js';
+import { View } from 'react-native';
+import {
+  ChoiceChip,
+  Field,
+  Row,
+  SideScroll,
+} from '../../../components/common/index.js';
 
 /** In two rows that scroll sideways, so that the preview stays near the wording. */
 export default function PlaceholderChips({ kind, onPick }) {
@@ -12,13 +16,8 @@ export default function PlaceholderChips({ kind, onPick }) {
       label="Tap to insert"
       hint="{name} is whoever gets the message. To a carer, {your} becomes the patient’s name."
     >
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.strip}
-      >
-        <View style={styles.rows}>
+      <SideScroll>
+        <View>
           {[names.slice(0, half), names.slice(half)].map(row => (
             <Row key={row[0]} gap="sm">
               {row.map(name => (
@@ -32,12 +31,7 @@ export default function PlaceholderChips({ kind, onPick }) {
             </Row>
           ))}
         </View>
-      </ScrollView>
+      </SideScroll>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  strip: { flexGrow: 0, marginHorizontal: -space.lg },
-  rows: { paddingHorizontal: space.lg },
-});

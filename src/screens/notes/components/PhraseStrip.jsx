@@ -1,10 +1,15 @@
 import { hasPhrase, togglePhrase } from '@footround/domain/notes/phrases';
-import { ScrollView, StyleSheet } from 'react-native';
-import { ChoiceChip, Loaded, Row } from '../../../components/common/index.js';
+import { StyleSheet } from 'react-native';
+import {
+  ChoiceChip,
+  Loaded,
+  Row,
+  SideScroll,
+} from '../../../components/common/index.js';
 import { useQuery } from '../../../hooks/useQuery.js';
 import { useSheets } from '../../../hooks/useSheets.js';
 import { phrasesBySection } from '../../../store/notes/wording.js';
-import { space, TARGET } from '../../../styles/theme.js';
+import { TARGET } from '../../../styles/theme.js';
 import { useDraftState } from '../useDraft.js';
 import PhrasesSheet from './PhrasesSheet.jsx';
 
@@ -31,13 +36,8 @@ export default function PhraseStrip({ session, section }) {
   return (
     <Loaded query={query} count={1} height={TARGET}>
       {({ [section.key]: phrases }) => (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.strip}
-        >
-          <Row gap="sm" style={styles.phrases}>
+        <SideScroll>
+          <Row gap="sm">
             {phrases.map(phrase => (
               <PhraseChip
                 key={phrase}
@@ -52,14 +52,12 @@ export default function PhraseStrip({ session, section }) {
               onPress={() => sheets.open(PhrasesSheet, { section, phrases })}
             />
           </Row>
-        </ScrollView>
+        </SideScroll>
       )}
     </Loaded>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, marginHorizontal: -space.lg },
-  phrases: { paddingHorizontal: space.lg },
   phrase: { maxWidth: 480 },
 });
