@@ -37,3 +37,26 @@ test('a sideways swipe turns the diary, and a scroll does not', async ({
   await expect(chosenDay).toHaveAccessibleName(/^Sunday 21 March/);
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
+
+test('on the narrowest phone, every target in a day and a six-day week is 48 points', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone({ practice: 'sample', width: 320 });
+  const { page } = phone;
+  await phone.go('Diary', { day: '2027-03-13' });
+  for (const name of ['Day', 'Week']) {
+    await page.getByRole('tab', { name, exact: true }).click();
+    await page
+      .getByRole('button', { name: 'Book 09:00, Sat 13 Mar' })
+      .waitFor();
+    const small = await page
+      .getByRole('button')
+      .or(page.getByRole('tab'))
+      .evaluateAll(targets =>
+        targets
+          .filter(each => Math.min(each.offsetWidth, each.offsetHeight) < 48)
+          .map(each => each.ariaLabel),
+      );
+    expect(small).toEqual([]);
+  }
+});

@@ -1,5 +1,6 @@
 import { addDays, localDay } from '@footround/domain/days';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useBooking } from '../../components/appointments/useBooking.js';
 import {
   FloatingButton,
@@ -7,6 +8,7 @@ import {
   Screen,
 } from '../../components/common/index.js';
 import { useToday } from '../../hooks/useNow.js';
+import { TARGET } from '../../styles/theme.js';
 import { formatDay, formatMonth } from '../../utils/dates.js';
 import DayStrip from './components/DayStrip.jsx';
 import DiaryActions from './components/DiaryActions.jsx';
@@ -25,6 +27,7 @@ export default function DiaryScreen({ route, navigation }) {
   const [viewName, setViewName] = useState('day');
   const view = VIEWS[viewName];
   const { query, week } = useDiaryWeek(day, view);
+  const { width } = useWindowDimensions();
   const openBooking = useBooking();
 
   // Today is left unnamed, so that the diary turns over with it at midnight.
@@ -36,6 +39,7 @@ export default function DiaryScreen({ route, navigation }) {
   const columns = week.filter(
     view.isWeek ? isInWeek : each => each.day === day,
   );
+  const showsEveryDay = !view.isWeek && width > week.length * TARGET;
 
   function openDay(chosen) {
     setViewName('day');
@@ -66,7 +70,7 @@ export default function DiaryScreen({ route, navigation }) {
             onShow={show}
           />
           <DayStrip
-            days={view.isWeek ? columns : week}
+            days={showsEveryDay ? week : week.filter(isInWeek)}
             chosen={view.isWeek ? null : day}
             overColumns={view.isWeek}
             onOpen={openDay}
@@ -89,7 +93,9 @@ export default function DiaryScreen({ route, navigation }) {
             columns={columns}
             loaded={Boolean(query.data)}
           />
-          {query.data && !columns.some(hasEntries) && <EmptyHint />}
+          {query.data && !columns.some(hasEntries) && (
+            <EmptyHint left={view.hoursWidth} />
+          )}
         </Swipeable>
       )}
     </Screen>

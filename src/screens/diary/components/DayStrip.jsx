@@ -4,7 +4,7 @@ import { useToday } from '../../../hooks/useNow.js';
 import { colors, radius, space } from '../../../styles/theme.js';
 import { formatDay, formatLongDay } from '../../../utils/dates.js';
 import { countOf } from '../../../utils/words.js';
-import { HOURS_WIDTH } from './views.js';
+import { VIEWS } from './views.js';
 
 const TEXT_SCALE = 1.3;
 const VISITS_A_DOT = 3;
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     marginHorizontal: -space.lg,
     paddingHorizontal: space.xs,
   },
-  overColumns: { paddingLeft: HOURS_WIDTH, paddingRight: 0 },
+  overColumns: { paddingLeft: VIEWS.week.hoursWidth, paddingRight: 0 },
   day: {
     flex: 1,
     minWidth: 0,

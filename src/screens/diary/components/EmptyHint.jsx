@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/common/index.js';
 import { space } from '../../../styles/theme.js';
-import { HOURS_WIDTH } from './views.js';
 
 /** Floats over an empty grid, and lets taps through to the slots under it. */
-export default function EmptyHint() {
+export default function EmptyHint({ left }) {
   return (
-    <View style={styles.hint}>
+    <View style={[styles.hint, { left }]}>
       <Chip
         tone="info"
         icon="gesture-tap"
@@ -21,7 +20,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
     position: 'absolute',
     top: 0,
-    left: HOURS_WIDTH,
     right: 0,
     alignItems: 'center',
     padding: space.md,

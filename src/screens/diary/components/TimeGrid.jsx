@@ -14,10 +14,10 @@ import {
 import { Text } from '../../../components/common/index.js';
 import { colors, layout, type } from '../../../styles/theme.js';
 import DayColumn from './DayColumn.jsx';
-import { GRID_TEXT_SCALE, HOURS_WIDTH, USUAL_START } from './views.js';
+import { GRID_TEXT_SCALE, HOUR_HEIGHT, USUAL_START } from './views.js';
 
 const HOURS = Array.from({ length: 23 }, (_, index) => (index + 1) * 60);
-const LEAD_MINUTES = 40;
+const LEAD_MINUTES = 20;
 
 /** Where the grid opens: at the start of work, or near now partway through today. */
 function openingMinute(columns) {
@@ -39,8 +39,10 @@ export default function TimeGrid({ view, columns, loaded }) {
   const scroller = useRef(null);
   const [measured, setMeasured] = useState(false);
   const { fontScale } = useWindowDimensions();
-  const growth = Math.min(Math.max(fontScale, 1), GRID_TEXT_SCALE);
-  const scale = (view.hourHeight * growth) / 60;
+  const growth = view.isWeek
+    ? 1
+    : Math.min(Math.max(fontScale, 1), GRID_TEXT_SCALE);
+  const scale = (HOUR_HEIGHT * growth) / 60;
 
   const open = useEffectEvent(() =>
     scroller.current.scrollTo({
@@ -62,7 +64,7 @@ export default function TimeGrid({ view, columns, loaded }) {
       onContentSizeChange={() => setMeasured(true)}
     >
       <View style={[styles.grid, { height: DAY_MINUTES * scale }]}>
-        <View aria-hidden style={styles.hours}>
+        <View aria-hidden style={[styles.hours, { width: view.hoursWidth }]}>
           {HOURS.map(minute => (
             <Text
               key={minute}
@@ -72,7 +74,7 @@ export default function TimeGrid({ view, columns, loaded }) {
               maxFontSizeMultiplier={1.2}
               style={[styles.hour, { top: minute * scale }]}
             >
-              {minuteClock(minute)}
+              {view.isWeek ? minute / 60 : minuteClock(minute)}
             </Text>
           ))}
         </View>
@@ -94,10 +96,10 @@ export default function TimeGrid({ view, columns, loaded }) {
 const styles = StyleSheet.create({
   content: { paddingBottom: layout.list.paddingBottom },
   grid: { flexDirection: 'row' },
-  hours: { width: HOURS_WIDTH, backgroundColor: colors.card },
+  hours: { backgroundColor: colors.card },
   hour: {
     position: 'absolute',
-    width: HOURS_WIDTH,
+    width: '100%',
     marginTop: -type.caption.lineHeight / 2,
   },
 });
