@@ -218,3 +218,20 @@ test('a deleted patient cannot be booked', async () => {
   await scene.save('patient', { id: patientId, archived: true });
   await expect(book(at('10:00'))).rejects.toThrow('has been deleted');
 });
+
+test('only the first visit is a “First visit”', async () => {
+  const visits = await scene.act(bookVisits, {
+    patientId,
+    starts: repeatStarts(at('10:00'), { weeks: 1, count: 2 }),
+    reason: 'First visit',
+  });
+  const offer = await scene.read(nextVisitOffer, {
+    appointmentId: visits[0].id,
+    weeks: 6,
+  });
+  expect([...visits, offer].map(visit => visit.reason)).toEqual([
+    'First visit',
+    '',
+    '',
+  ]);
+});

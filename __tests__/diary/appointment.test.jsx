@@ -2,7 +2,7 @@ import { addDays, localDay } from '@footround/domain/days';
 import { screen } from '@testing-library/react-native';
 import { anInvoice, aNote } from '../../test/builders.js';
 import { comingTuesday, renderDiary, today } from '../../test/diarySteps.js';
-import { press, pressBack } from '../../test/renderApp.jsx';
+import { fill, press, pressBack } from '../../test/renderApp.jsx';
 
 async function openVisit({ status = 'booked', ...options } = {}) {
   const app = await renderDiary({
@@ -35,6 +35,26 @@ test('starting another day’s visit asks first, and moves it to today', async (
   await press('Move to now and start');
   const { start, status } = await stored();
   expect([localDay(start), status]).toEqual([today(), 'in_progress']);
+});
+
+test('yesterday’s visit keeps its day for the consent and the note, unless it is really today', async () => {
+  const day = addDays(today(), -1);
+  const { app, visit, stored } = await openVisit({
+    day,
+    harold: { consentTreatment: false },
+  });
+  await press('Start visit');
+  await press('Record consent and start');
+  const patient = await app.get('patient', visit.patientId);
+  expect(localDay(patient.consentTreatmentAt)).toBe(day);
+  const notice = await screen.findByText(/^This note will be dated/);
+
+  await fill('Plan', 'Rest.');
+  await press('The visit is today');
+  await press('Move to now');
+  expect(localDay((await stored()).start)).toBe(today());
+  expect(notice).not.toBeOnTheScreen();
+  expect(screen.getByLabelText('Plan')).toHaveDisplayValue('Rest.');
 });
 
 test('going back to booked discards the draft everywhere', async () => {

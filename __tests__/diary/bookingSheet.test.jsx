@@ -69,6 +69,12 @@ test('the address follows a change of patient', async () => {
   expect(screen.getByLabelText('Visit address')).toHaveDisplayValue(
     /^9 Corve Street/,
   );
+
+  await fill('Visit address', 'Annexe, 9 Corve Street');
+  await choosePatient('Siân');
+  expect(screen.getByLabelText('Visit address')).toHaveDisplayValue(
+    /^4 Mill Lane/,
+  );
 });
 
 test('a day with a visit in the same district is offered first', async () => {

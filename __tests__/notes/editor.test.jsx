@@ -170,6 +170,32 @@ test('foot risk is the patient’s, and shows with the alerts', async () => {
   expect(screen.getByText('Metformin')).toBeVisible();
 });
 
+test('prompts that were skipped are named before the note is locked', async () => {
+  await startNote();
+  await fillSections();
+  await fill(
+    'Objective',
+    'Deformity: \nColour: pink\nFootwear:\nSlippers.\nSkin breaks:',
+  );
+  await press('Sign & lock');
+  expect(
+    screen.getByText('Left unanswered: Deformity; Skin breaks.'),
+  ).toBeVisible();
+});
+
+test('a history is taken mid-visit, and the note is as it was left', async () => {
+  const { app, visit } = await startNote();
+  await fill('Subjective', 'Sore heel.');
+  await press('Alerts: Not asked');
+  await press('Edit their details');
+  await fill(/^Medication/, 'Warfarin');
+  await press('Save patient');
+  expect((await app.get('patient', visit.patientId)).medication).toBe(
+    'Warfarin',
+  );
+  expect(screen.getByLabelText('Subjective')).toHaveDisplayValue('Sore heel.');
+});
+
 test('a treatment keeps the name that it was signed with', async () => {
   const { stored } = await startNote();
   await fillSections();

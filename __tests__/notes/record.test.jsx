@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { lockNote } from '../../src/store/notes/actions.js';
 import { formatDate } from '../../src/utils/dates.js';
-import { aPatient } from '../../test/builders.js';
+import { anAppointment, aNote, aPatient } from '../../test/builders.js';
+import { choosePatient } from '../../test/diarySteps.js';
 import { daysAgo, openNotesOf, seedLockedNote } from '../../test/noteSteps.js';
 import { fill, press, renderApp } from '../../test/renderApp.jsx';
 
@@ -94,4 +96,40 @@ test('open one patient’s notes, then another’s: nothing of the first shows',
   }
   expect(await screen.findByText('Signed and locked')).toBeVisible();
   expect(hers()).toBeNull();
+});
+
+test('a note entered in error leads to a fresh visit at the same time', async () => {
+  const at = daysAgo(1);
+  const app = await openNotes([
+    { addenda: [{ text: 'Her husband’s feet.', at, enteredInError: true }] },
+  ]);
+  await press(/Entered in error/);
+  await press('Enter the visit again');
+  await choosePatient('Siân');
+  await press('Book visit');
+  expect(
+    await screen.findByRole('button', { name: 'Start visit' }),
+  ).toBeVisible();
+  expect(await app.all('appointment')).toMatchObject([
+    { start: at },
+    { start: at },
+  ]);
+});
+
+test('a locked note keeps the foot risk that it was signed with', async () => {
+  await renderApp({
+    async seed(tx) {
+      const { id } = await tx.save('patient', aPatient({ footRisk: 'low' }));
+      const visit = await tx.save(
+        'appointment',
+        anAppointment({ patientId: id }),
+      );
+      await tx.save('note', aNote(visit));
+      await lockNote(tx, visit.id);
+      await tx.save('patient', { id, footRisk: 'high' });
+    },
+  });
+  await openNotesOf();
+  await press(/Locked/);
+  expect(screen.getByText('Foot risk when signed: Low')).toBeVisible();
 });

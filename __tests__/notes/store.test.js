@@ -166,3 +166,25 @@ test('no read goes through all of the visits, notes or conflicts', async () => {
   expect(plan).toMatch(/SEARCH appointments .*\(patientId=\? AND start<\?\)/);
   expect(plan).not.toMatch(/SCAN (appointments|notes|conflicts)/);
 });
+
+test.each([[[true, false]], [[false, true]]])(
+  'of two notes for one time, the one that is not in error is the last note: %j',
+  async inError => {
+    const { store, visit, visitAt } = await visitScene();
+    const at = '2027-02-02T10:00:00.000Z';
+    for (const enteredInError of inError) {
+      await store.save(
+        'note',
+        aNote(await visitAt(at), {
+          status: 'locked',
+          footFindings: { left: { pulses: 'Felt' } },
+          addenda: [{ text: 'Checked.', at, enteredInError }],
+        }),
+      );
+    }
+    expect(await store.read(visitNote, visit.id)).toMatchObject({
+      lastNote: { addenda: [{ enteredInError: false }] },
+      lastTested: { pulses: { at } },
+    });
+  },
+);

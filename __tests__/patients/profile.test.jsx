@@ -114,6 +114,9 @@ test('a consent is dated, says who gave it, and can be withdrawn', async () => {
   await press(/Consent to messaging/);
   await press('Withdraw consent');
   expect(screen.getByText(`Withdrawn ${today} by the patient`)).toBeVisible();
+  expect(
+    screen.getByText(`Earlier: Given ${today} by Ann Price`),
+  ).toBeVisible();
   expect((await stored()).consentMessaging).toBe(false);
 });
 

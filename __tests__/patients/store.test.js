@@ -174,6 +174,7 @@ test('visits at home follow a patient who moves house', async () => {
   const address = '4 Mill Lane, Ludlow, SY8 1AA';
   const past = await visit(patient, -7, { address });
   const atHome = await visit(patient, 7, { address });
+  const begun = await visit(patient, -0.01, { address, status: 'in_progress' });
   const elsewhere = await visit(patient, 14, { address: 'Day centre' });
 
   await store.act(savePatient, {
@@ -182,9 +183,11 @@ test('visits at home follow a patient who moves house', async () => {
     postcode: 'WR15 8AA',
   });
 
-  expect((await stored('appointment', atHome)).address).toBe(
-    'Teme Court, Tenbury, WR15 8AA',
-  );
+  for (const moved of [begun, atHome]) {
+    expect((await stored('appointment', moved)).address).toBe(
+      'Teme Court, Tenbury, WR15 8AA',
+    );
+  }
   expect(await stored('appointment', past)).toEqual(past);
   expect(await stored('appointment', elsewhere)).toEqual(elsewhere);
 });

@@ -66,6 +66,7 @@ export function lockedNote(visit, story) {
   };
   const note = signNote(written, {
     visit: { start: toInstant(start) },
+    patient,
     practice: PRACTICE,
     catalogue: treatments,
     now: end,

@@ -5,6 +5,7 @@ import { RuleError } from '../RuleError.js';
 const MOVES = {
   edit: { from: ['booked'], to: 'booked', done: 'changed' },
   start: { from: ['booked'], to: 'in_progress', done: 'started' },
+  moveToNow: { from: ['in_progress'], to: 'in_progress', done: 'moved' },
   cancel: { from: ['booked'], to: 'cancelled', done: 'cancelled' },
   noShow: { from: ['booked'], to: 'no_show', done: 'marked as a no-show' },
   backToBooked: {

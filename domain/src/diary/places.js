@@ -14,6 +14,21 @@ const plain = address => address.toLowerCase().replace(/[^a-z0-9]/g, '');
 
 export const sameAddress = (a, b) => Boolean(a && b) && plain(a) === plain(b);
 
+const PART_OF_BUILDING = /^\s*(room|bed|flat|apartment)\b\W*\w+\W*/i;
+
+// The first line, less any room or flat, and the postcode.
+function buildingOf(address) {
+  const postcode = match(address).pop();
+  const [line] = /^\s*(\d+\w?,)?[^,\n]*/.exec(
+    address.replace(PART_OF_BUILDING, ''),
+  );
+  return postcode && line + postcode;
+}
+
+/** Whether there is no journey between two addresses, as for two rooms of a care home. */
+export const sameBuilding = (a = '', b = '') =>
+  sameAddress(a, b) || sameAddress(buildingOf(a), buildingOf(b));
+
 /** A link that opens an address in the phone's own maps app. */
 export function mapsLink(address, platform) {
   const place = encodeURIComponent(address.replace(/\s*\n\s*/g, ', '));

@@ -1,7 +1,7 @@
 // A free slot has no clash and draws no warning.
 import { localDay, MINUTE_MS, toInstant } from '../days.js';
 import { findClash } from './clashes.js';
-import { sameAddress } from './places.js';
+import { sameBuilding } from './places.js';
 import { byStart, daySpan, overlap, timeOffSpan, visitSpan } from './times.js';
 import {
   isInHours,
@@ -103,7 +103,9 @@ function bestSlotOn(day, visit, diary, earliest) {
   );
   const closestTo = test => startClosestTo(thatDay.filter(test), starts, visit);
 
-  const atAddress = closestTo(each => sameAddress(each.address, visit.address));
+  const atAddress = closestTo(each =>
+    sameBuilding(each.address, visit.address),
+  );
   if (atAddress?.gap < STEP_MS) {
     return { start: toInstant(atAddress.start), near: 'address' };
   }

@@ -3,7 +3,7 @@ import { inEachZone } from '../../../test/timeZones.js';
 import { localClock, localDay } from '../days.js';
 import { findClash } from './clashes.js';
 import { minuteClock } from './grid.js';
-import { mapsLink, visitDistrict } from './places.js';
+import { mapsLink, sameBuilding, visitDistrict } from './places.js';
 import { nearestFreeStarts, suggestSlots } from './slots.js';
 import { daysFrom, instantAt } from './times.js';
 import { bookingWarnings } from './warnings.js';
@@ -160,4 +160,16 @@ test('an address stays text in a maps link', () => {
   expect(mapsLink(address, 'android')).toBe(
     'geo:0,0?q=Rose%20%26%20Crown%20rear%2C%20Flat%20%232%3F',
   );
+});
+
+test.each([
+  ['Room 2, Teme Lodge, SY8 2ZH', 'Room 14, Teme Lodge, Ludlow, SY8 2ZH', true],
+  ['Flat 1, 4 Mill Lane, SY8 1AA', 'flat 2b 4 mill lane, sy81aa', true],
+  ['4, Mill Lane, SY8 1AA', '4 Mill Lane, Ludlow, SY8 1AA', true],
+  ['4, Mill Lane, SY8 1AA', '4, Mill Court, SY8 1AA', false],
+  ['4 Mill Lane, SY8 1AA', '14 Mill Lane, SY8 1AA', false],
+  ['4 Mill Lane, SY8 1AA', '4 Mill Lane, HR6 8AA', false],
+  ['Day centre, Ludlow', 'Day centre, Tenbury', false],
+])('“%s” is in one building with “%s”: %s', (one, other, same) => {
+  expect(sameBuilding(one, other)).toBe(same);
 });

@@ -2,10 +2,10 @@
 // is pointed out, and never stops a booking.
 import { dateAt, localClock, localDay, MINUTE_MS, weekdayOf } from '../days.js';
 import { isAttended } from './clashes.js';
-import { sameAddress } from './places.js';
+import { sameBuilding } from './places.js';
 import { overlap, timeOffSpan, visitSpan } from './times.js';
 
-export const hoursOn = (day, workingHours) =>
+const hoursOn = (day, workingHours) =>
   workingHours.find(({ weekday }) => weekday === weekdayOf(day)) ?? null;
 
 /** The span of a day's working hours, or null on a day off. */
@@ -20,7 +20,7 @@ export function workingSpan(day, workingHours) {
 }
 
 export const travelBetween = (a, b, { travelMin }) =>
-  sameAddress(a.address, b.address) ? 0 : travelMin * MINUTE_MS;
+  sameBuilding(a.address, b.address) ? 0 : travelMin * MINUTE_MS;
 
 export const otherVisits = (visit, { visits }) =>
   visits.filter(other => other.id !== visit.id && isAttended(other));

@@ -5,6 +5,7 @@ import { toWire } from './writes.js';
 // Fields that the merge may adjust in a write that it takes.
 const ADJUSTABLE = {
   practitioner: ['nextInvoiceSeq', 'currency'],
+  patient: ['earlierConsents'],
   note: ['addenda', 'lockedAt'],
   invoice: ['number'],
   payment: ['takenOn'],

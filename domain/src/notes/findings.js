@@ -37,17 +37,17 @@ const holding = (foot, check, findings) => ({
   ),
 });
 
-const matching =
+/** With no site, a finding matches its term anywhere on the foot. */
+export const matching =
   ({ term, site }) =>
   found =>
     found.term === term && (!site || found.site === site);
 
-/** With no site, this asks after the term anywhere on the foot. */
 export const hasFinding = (foot, check, finding) =>
   findingsOf(foot, check).some(matching(finding));
 
 /** Adds a finding, and drops those that it contradicts or makes more exact. */
-export function withFinding(foot, check, { term, site = null }) {
+function withFinding(foot, check, { term, site = null }) {
   if (hasFinding(foot, check, { term, site })) {
     return foot;
   }

@@ -91,3 +91,14 @@ test('the history joins sites that change together, and knows which were tested'
     ['Felt (posterior tibial)', 'notAssessed', 'found'],
   ]);
 });
+
+test('a finding has not gone because a later visit gave its site', () => {
+  const notes = [['1st nail: Fungal'], ['Fungal']].map(nails => ({
+    footFindings: { left: { nails } },
+  }));
+  const [{ rows }] = footHistory(notes, 'left');
+  expect(rows.find(row => row.text === 'Fungal').states).toEqual([
+    'found',
+    'found',
+  ]);
+});

@@ -1,10 +1,10 @@
 // Reading across a patient's locked notes, which come newest first.
 import { CHECKLIST } from './checklist.js';
-import { findingsOf } from './findings.js';
+import { findingsOf, matching } from './findings.js';
 import { findingsInWords } from './words.js';
 
 function stateOf(check, { term, site }, findings) {
-  if (findings.some(found => found.term === term && found.site === site)) {
+  if (findings.some(matching({ term, site }))) {
     return 'found';
   }
   const looked = findings.some(found => !check.tested || found.site === site);

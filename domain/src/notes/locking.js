@@ -21,7 +21,7 @@ export const blankNote = ({ id, patientId }) => ({
 });
 
 /** A draft as it is signed. The merge refuses one with a section missing. */
-export function signNote(draft, { visit, practice, catalogue, now }) {
+export function signNote(draft, { visit, patient, practice, catalogue, now }) {
   if (isLocked(draft)) {
     throw new RuleError('final', 'This note has already been locked.');
   }
@@ -33,6 +33,7 @@ export function signNote(draft, { visit, practice, catalogue, now }) {
       ? `${practice.displayName} (${practice.regNumber})`
       : practice.displayName,
     visitAt: visit.start,
+    footRisk: patient.footRisk,
     treatmentNames: treatmentNamesOf(draft, catalogue),
     copiedFindings: null,
   };

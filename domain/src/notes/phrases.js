@@ -26,7 +26,8 @@ export function withPhrase(text, wording) {
     return text;
   }
   const before = text.trimEnd();
-  const runsOn = endsSentence(before) && !(before + phrase).includes('\n');
+  // Lists and prompts keep to lines of their own.
+  const runsOn = endsSentence(before) && !/\n|:$/.test(before + phrase);
   return before ? before + (runsOn ? ' ' : '\n') + phrase : phrase;
 }
 

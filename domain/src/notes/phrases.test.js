@@ -6,6 +6,7 @@ test.each([
   ['Well.', 'No pain.', 'Well. No pain.'],
   ['Well', 'No pain.', 'Well\nNo pain.'],
   ['Footwear:', 'No pain.', 'Footwear:\nNo pain.'],
+  ['Stable.', 'Footwear:', 'Stable.\nFootwear:'],
   ['No pain today.', 'pain today.', 'No pain today. pain today.'],
   ['Stable angina.', 'Stable', 'Stable angina. Stable'],
 ])('%j with %j goes in whole, and comes out again', (text, phrase, joined) => {
@@ -27,6 +28,7 @@ test.each([
   ['Care agreed: \nNext visit:', false],
   ['Care agreed: nails\nNext visit:', true],
   ['Care agreed:\nnails', true],
+  ['Nails cut. Next visit:', true],
 ])('a plan of %j counts as filled: %s', (plan, filled) => {
   expect(isFilled({ plan }, 'plan')).toBe(filled);
 });

@@ -15,7 +15,7 @@ export function hasContent(value) {
 }
 
 // A template's prompt, such as "Footwear:", says nothing until it is answered.
-const ANSWERED_LINE = /[^:\s]\s*$/m;
+const ANSWERED_LINE = /[^:\s]\s*$|[.!?] [A-Z]/m;
 
 export const isFilled = (note, key) =>
   ANSWERED_LINE.test(note[key] ?? '') ||
@@ -24,3 +24,18 @@ export const isFilled = (note, key) =>
 /** The sections that must be filled in before the note can be locked. */
 export const missingSections = note =>
   SECTIONS.filter(({ key, required }) => required && !isFilled(note, key));
+
+// The next line is no answer if it is another prompt's.
+const isUnanswered = (line, next = line) =>
+  line.endsWith(':') && next.includes(':');
+
+/** The prompts that have no answer beside or under them. */
+export const unansweredPrompts = note =>
+  SECTIONS.flatMap(({ key }) =>
+    note[key]
+      .split('\n')
+      .map(line => line.trim())
+      .filter(Boolean)
+      .filter((line, at, lines) => isUnanswered(line, lines[at + 1]))
+      .map(line => line.slice(0, -1)),
+  );

@@ -78,7 +78,7 @@ export const STARTER_TEMPLATES = [
       'Breaks in the skin',
       'Footwear',
     ),
-    assessment: prompts('Diabetic foot check, risk factors found'),
+    assessment: prompts('Diabetic foot risk factors, if any'),
     plan: 'Advised to check both feet daily, and to seek help the same day for any break in the skin, colour change, heat or swelling.',
     evaluation: '',
   },

@@ -14,6 +14,10 @@ export const FOOT_RISKS = [
   { value: 'active', label: 'Active problem', summary: 'Active foot problem' },
 ];
 
+/** The entry of FOOT_RISKS for a patient, or for a locked note, if one is set. */
+export const footRiskOf = ({ footRisk }) =>
+  FOOT_RISKS.find(({ value }) => value === footRisk);
+
 /** Any other text in `alerts` is its own label. */
 export const alertLabel = alert => ALERT_LABELS.get(alert) ?? alert;
 

@@ -8,8 +8,8 @@ import { treatmentNamesOf } from '../notes/treatments.js';
 import { footInWords } from '../notes/words.js';
 import { describeRecommendation } from '../recommendations/wording.js';
 import { fullAddress } from './address.js';
-import { alertsAsked, alertsOf, describeAlert, FOOT_RISKS } from './alerts.js';
-import { consentOf } from './consent.js';
+import { alertsAsked, alertsOf, describeAlert, footRiskOf } from './alerts.js';
+import { consentOf, earlierConsentsOf } from './consent.js';
 import { formatPhone } from './phones.js';
 
 const CHANNELS = { sms: 'Text', email: 'E-mail', other: 'Shared' };
@@ -31,15 +31,17 @@ const oldestFirst = (records, timeOf) =>
   [...records].sort((a, b) => (timeOf(a) ?? '').localeCompare(timeOf(b) ?? ''));
 
 function details(patient, { date }) {
-  function consent(kind) {
-    const { given, withdrawn, at, by } = consentOf(patient, kind);
+  function answer({ given, withdrawn, at, by }) {
     const state = given ? 'Given' : withdrawn && 'Withdrawn';
     return state
       ? joined([state, at && `on ${date(at)}`, by && `by ${by}`], ' ')
       : 'Not recorded';
   }
+  const consent = kind =>
+    [consentOf(patient, kind), ...earlierConsentsOf(patient, kind)]
+      .map(answer)
+      .join('\n');
   const alerts = joined(alertsOf(patient).map(describeAlert), '\n');
-  const risk = FOOT_RISKS.find(each => each.value === patient.footRisk);
   const carer = [
     patient.carerName,
     formatPhone(patient.carerPhone),
@@ -59,7 +61,7 @@ function details(patient, { date }) {
     ['Medical history', patient.medicalHistory],
     ['Medication', patient.medication],
     ['History reviewed', date(patient.historyReviewedAt)],
-    ['Foot risk', risk?.label],
+    ['Foot risk', footRiskOf(patient)?.label],
     ['Weeks between visits', patient.recallWeeks?.toString()],
     ['Consent to treatment', consent('treatment')],
     ['Consent to messages', consent('messaging')],
@@ -88,6 +90,7 @@ function noteEntry(note, { time, catalogue }) {
       [title, note[key]],
       ...(key === 'objective' ? feet : []),
     ]),
+    ['Foot risk when signed', footRiskOf(note)?.label],
     ['Treatments', joined(treatmentNamesOf(note, catalogue))],
     ['Signed', joined([note.signedBy, time(note.lockedAt)])],
     ...note.addenda.map(({ at, text }) => [`Addendum, ${time(at)}`, text]),

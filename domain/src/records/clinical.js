@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import * as field from '../fields.js';
 import { LIMITS } from '../limits.js';
+import { footRisk } from './patient.js';
 
 const { optional, withDefault, list, text } = field;
 
@@ -61,6 +62,8 @@ export const note = z.object({
   signedBy: optional(text(LIMITS.line)),
   // The visit's start when it was signed, which a stale phone cannot move.
   visitAt: optional(field.instant),
+  // The patient's when it was signed.
+  footRisk,
   addenda: withDefault(list(addendum), []),
 });
 

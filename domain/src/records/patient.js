@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import * as field from '../fields.js';
 import { LIMITS } from '../limits.js';
+import { FOOT_RISKS } from '../patients/alerts.js';
+import { CONSENT_KINDS } from '../patients/consent.js';
 
 const { optional, withDefault, text } = field;
 
@@ -10,6 +12,17 @@ const emailOrBlank = z.preprocess(
 );
 
 export const LONGEST_RECALL_WEEKS = 104;
+
+export const footRisk = optional(
+  field.oneOf(FOOT_RISKS.map(risk => risk.value)),
+);
+
+const earlierConsent = z.object({
+  kind: field.oneOf(CONSENT_KINDS),
+  given: field.flag,
+  at: optional(field.instant),
+  by: optional(text(LIMITS.line)),
+});
 
 export const patient = z.object({
   firstName: field.personName,
@@ -31,7 +44,7 @@ export const patient = z.object({
   medicalHistory: optional(text(LIMITS.noteText)),
   medication: optional(text(LIMITS.noteText)),
   historyReviewedAt: optional(field.instant),
-  footRisk: optional(field.oneOf(['low', 'moderate', 'high', 'active'])),
+  footRisk,
   // Each consent's date is that of its last change, given or withdrawn. Its
   // `By` names someone acting for the patient, and is null for the patient.
   consentTreatment: field.flag,
@@ -40,6 +53,8 @@ export const patient = z.object({
   consentMessaging: field.flag,
   consentMessagingAt: optional(field.instant),
   consentMessagingBy: optional(text(LIMITS.line)),
+  // The answers that those replaced, oldest first. The merge adds to it.
+  earlierConsents: withDefault(field.list(earlierConsent), []),
   carerName: optional(text(LIMITS.line)),
   carerPhone: optional(text(LIMITS.name)),
   carerEmail: optional(emailOrBlank),

@@ -1,4 +1,5 @@
 import { localDay } from '@footround/domain/days';
+import { VISIT_REASONS } from '@footround/domain/diary/reasons';
 import { fullName } from '@footround/domain/records/patient';
 import { useRef } from 'react';
 import { View } from 'react-native';
@@ -24,13 +25,6 @@ import { useBookingPlan } from './booking/useBookingPlan.js';
 import { useSaveBooking } from './booking/useSaveBooking.js';
 import DayAndTime from './DayAndTime.jsx';
 import ReasonField from './ReasonField.jsx';
-
-const REASONS = [
-  'Routine care',
-  'First visit',
-  'Diabetic foot check',
-  'Follow-up',
-];
 
 const bookLabel = count => (count > 1 ? `Book ${count} visits` : 'Book visit');
 
@@ -64,6 +58,13 @@ export default function BookingSheet({ visit, close, ...given }) {
   const pick = start =>
     setValue('start', start, { shouldDirty: true, shouldValidate: true });
 
+  // An address that was typed for one patient must not pass to another.
+  function dropAddress(patientId) {
+    if (patient && patientId !== patient.id) {
+      form.resetField('address');
+    }
+  }
+
   return (
     <Sheet
       title={visit ? 'Edit appointment' : 'New appointment'}
@@ -86,6 +87,7 @@ export default function BookingSheet({ visit, close, ...given }) {
           as={PatientField}
           patient={patient}
           day={values.start ? localDay(values.start) : given.day}
+          onChange={dropAddress}
         />
       )}
       <SlotSuggestions
@@ -121,7 +123,7 @@ export default function BookingSheet({ visit, close, ...given }) {
         control={control}
         name="reason"
         as={ReasonField}
-        common={REASONS}
+        common={VISIT_REASONS}
         optional
         scroll
       />

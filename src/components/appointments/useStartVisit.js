@@ -17,13 +17,14 @@ export function useStartVisit() {
   const runtime = useRuntime();
   const sheets = useSheets();
 
-  async function hasConsent({ patientId }) {
+  async function hasConsent({ patientId }, firstDay) {
     const patient = await runtime.store.read(patientById, patientId);
     return (
       patient.consentTreatment ||
       sheets.open(ConsentSheet, {
         patient,
         kind: 'treatment',
+        firstDay,
         confirmLabel: 'Record consent and start',
       })
     );
@@ -37,8 +38,10 @@ export function useStartVisit() {
     });
 
   return useTask(async visit => {
-    const early = localDay(visit.start) > localDay(Date.now());
-    if ((await hasConsent(visit)) && (!early || (await agreesToMove(visit)))) {
+    const [day, today] = [visit.start, Date.now()].map(localDay);
+    const early = day > today;
+    const consents = await hasConsent(visit, early ? today : day);
+    if (consents && (!early || (await agreesToMove(visit)))) {
       await runtime.store.act(early ? startVisitEarly : startVisit, visit.id);
       navigation.navigate('Note', { appointmentId: visit.id });
     }

@@ -1,5 +1,6 @@
 import { isEnteredInError, isLocked } from '@footround/domain/notes/locking';
 import { treatmentNamesOf } from '@footround/domain/notes/treatments';
+import { layout } from '../../styles/theme.js';
 import { formatDateTime } from '../../utils/dates.js';
 import { Card, Chip, Column, Row, Text } from '../common/index.js';
 import Addenda from './Addenda.jsx';
@@ -23,7 +24,9 @@ export default function NoteCard({ note, catalogue, onPress }) {
   return (
     <Card onPress={onPress}>
       <Row gap="xs" wrap spread>
-        <Text variant="strong">{formatDateTime(note.visitAt)}</Text>
+        <Text variant="strong" style={layout.shrink}>
+          {formatDateTime(note.visitAt)}
+        </Text>
         <Chip {...statusOf(note)} />
       </Row>
       {lines.length > 0 && (

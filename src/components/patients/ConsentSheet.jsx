@@ -20,20 +20,23 @@ const schema = z.object({ consent: consentInput });
 
 /**
  * Records a `patient`'s consent of a `kind` ('treatment' or 'messaging'), or
- * withdraws one that stands. It closes with the saved patient.
+ * withdraws one that stands. A first consent is dated `firstDay`, if that is
+ * given. It closes with the saved patient.
  */
 export default function ConsentSheet({
   patient,
   kind,
+  firstDay,
   confirmLabel = 'Record consent',
   close,
 }) {
   const standing = consentOf(patient, kind);
   const { title, icon, meaning, without } = CONSENT_WORDS[kind];
   const ready = useAfterDoubleTap();
+  const today = useToday();
   const save = useAction(savePatient);
   const { control, handleSubmit, formState } = useZodForm(schema, {
-    consent: freshConsent(!standing.given, useToday()),
+    consent: freshConsent(!standing.given, (!standing.at && firstDay) || today),
   });
 
   const submit = handleSubmit(async ({ consent }) => {

@@ -1,7 +1,7 @@
 import { FormField } from '../common/index.js';
 import BirthDateField from './BirthDateField.jsx';
 
-/** A patient's names and date of birth, in a form. */
+/** A patient's names, date of birth and phone, in a form. */
 export default function IdentityFields({ control, setFocus }) {
   const thenTo = name => ({
     enterKeyHint: 'next',
@@ -31,6 +31,14 @@ export default function IdentityFields({ control, setFocus }) {
         name="dob"
         as={BirthDateField}
         label="Date of birth"
+      />
+      <FormField
+        control={control}
+        name="phone"
+        label="Phone"
+        kind="phone"
+        autoComplete="off"
+        optional
       />
     </>
   );

@@ -2,7 +2,7 @@ import { guessFields, patientInput } from '@footround/domain/patients/input';
 import { useMemo } from 'react';
 import { useToday } from '../../hooks/useNow.js';
 import { useZodForm } from '../../hooks/useZodForm.js';
-import { Button, FormField, Sheet, Text } from '../common/index.js';
+import { Button, Sheet, Text } from '../common/index.js';
 import AddressFields from './AddressFields.jsx';
 import IdentityFields from './IdentityFields.jsx';
 import { useSavePatient } from './useSavePatient.js';
@@ -41,14 +41,6 @@ export default function NewPatientSheet({ typed, close }) {
     >
       <IdentityFields control={control} setFocus={setFocus} />
       <AddressFields control={control} />
-      <FormField
-        control={control}
-        name="phone"
-        label="Phone"
-        kind="phone"
-        autoComplete="off"
-        optional
-      />
       <Text variant="small" color="secondary">
         Alerts and consent can wait for the visit.
       </Text>

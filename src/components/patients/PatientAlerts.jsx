@@ -2,7 +2,7 @@ import {
   alertsAsked,
   alertsOf,
   describeAlert,
-  FOOT_RISKS,
+  footRiskOf,
 } from '@footround/domain/patients/alerts';
 import { StyleSheet, View } from 'react-native';
 import { useCramped } from '../../hooks/useCramped.js';
@@ -27,15 +27,17 @@ const RISK_TONES = {
   active: 'danger',
 };
 
-function FootRisk({ risk, style }) {
-  const { summary } = FOOT_RISKS.find(({ value }) => value === risk);
+function FootRisk({ patient, style }) {
+  const risk = footRiskOf(patient);
   return (
-    <Chip
-      icon="foot-print"
-      label={summary}
-      tone={RISK_TONES[risk]}
-      style={style}
-    />
+    risk && (
+      <Chip
+        icon="foot-print"
+        label={risk.summary}
+        tone={RISK_TONES[risk.value]}
+        style={style}
+      />
+    )
   );
 }
 
@@ -56,7 +58,7 @@ function AlertChips({ patient }) {
           label={describeAlert(each)}
         />
       ))}
-      {patient.footRisk && <FootRisk risk={patient.footRisk} />}
+      <FootRisk patient={patient} />
     </Row>
   );
 }
@@ -101,9 +103,7 @@ function AlertPanel({ patient }) {
               : 'Not asked'}
           </Text>
         )}
-        {patient.footRisk && (
-          <FootRisk risk={patient.footRisk} style={styles.risk} />
-        )}
+        <FootRisk patient={patient} style={styles.risk} />
       </Column>
       {cramped && button}
     </View>

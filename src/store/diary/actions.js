@@ -5,17 +5,10 @@ import {
   statusAfter,
 } from '@footround/domain/diary/moves';
 import { visitAddress } from '@footround/domain/diary/places';
+import { reasonAfter } from '@footround/domain/diary/reasons';
 import { visitSpan } from '@footround/domain/diary/times';
 import { RuleError } from '@footround/domain/RuleError';
-import { visitsDuring, visitsFollowing } from './reads.js';
-
-async function storedVisit(tx, id) {
-  const visit = await tx.get('appointment', id);
-  if (!visit) {
-    throw new RuleError('missing', 'This visit is no longer on this phone.');
-  }
-  return visit;
-}
+import { storedVisit, visitsDuring, visitsFollowing } from './reads.js';
 
 // Checked after the write, so that visits saved together are checked against
 // each other too. A clash rolls the whole action back.
@@ -35,13 +28,16 @@ export async function bookVisits(tx, { patientId, starts, ...details }) {
     patientId,
     durationMin: details.durationMin ?? (await tx.practice()).defaultVisitMin,
     address: visitAddress(details, patient),
-    reason: details.reason,
     status: 'booked',
     seriesId: starts.length > 1 ? tx.newId() : null,
   };
   const visits = await tx.saveAll(
     'appointment',
-    starts.map(start => ({ ...shared, start })),
+    starts.map((start, index) => ({
+      ...shared,
+      start,
+      reason: index ? reasonAfter(details) : details.reason,
+    })),
   );
   await assertSlotsFree(tx, visits);
   return visits;
@@ -54,12 +50,12 @@ export async function bookVisit(tx, { start, ...details }) {
 }
 
 /** Changes each `{ id, start?, durationMin?, address?, reason? }`, or none. */
-export async function moveVisits(tx, changes) {
+export async function moveVisits(tx, changes, move = 'edit') {
   const visits = [];
   const retimed = [];
   for (const { id, start, durationMin, address, reason } of changes) {
     const before = await storedVisit(tx, id);
-    const status = statusAfter(before, 'edit');
+    const status = statusAfter(before, move);
     const fields = { id, start, durationMin, address, reason, status };
     const visit = await tx.save('appointment', fields);
     visits.push(visit);
@@ -74,8 +70,8 @@ export async function moveVisits(tx, changes) {
   return visits;
 }
 
-export const moveVisit = async (tx, change) =>
-  (await moveVisits(tx, [change]))[0];
+export const moveVisit = async (tx, change, move) =>
+  (await moveVisits(tx, [change], move))[0];
 
 /** Cancels a visit, and with `following` the rest of its series. */
 export async function cancelVisit(tx, { id, reason, following }) {
@@ -98,11 +94,15 @@ export async function startVisit(tx, id) {
   return tx.save('appointment', { id, status });
 }
 
-/** For a patient seen before their day, so that the note bears the true date. */
-export async function startVisitEarly(tx, id) {
+/** For a visit started on another day than its own, so that the note bears the true date. */
+export function moveVisitToNow(tx, id) {
   const start = toInstant(tx.now() - (tx.now() % MINUTE_MS));
-  await moveVisit(tx, { id, start });
-  return startVisit(tx, id);
+  return moveVisit(tx, { id, start }, 'moveToNow');
+}
+
+export async function startVisitEarly(tx, id) {
+  await startVisit(tx, id);
+  return moveVisitToNow(tx, id);
 }
 
 export async function markNoShow(tx, id) {

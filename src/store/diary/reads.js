@@ -1,9 +1,20 @@
 // The reads that the diary's queries and actions share.
-import { MINUTE_MS, toInstant } from '@footround/domain/days';
+import { localDay, MINUTE_MS, toInstant } from '@footround/domain/days';
 import { findClash, holdsSlot } from '@footround/domain/diary/clashes';
 import { visitAddress, visitDistrict } from '@footround/domain/diary/places';
-import { overlap, visitSpan } from '@footround/domain/diary/times';
+import { instantAt, overlap, visitSpan } from '@footround/domain/diary/times';
 import { VISIT_MINUTES } from '@footround/domain/records/diary';
+import { RuleError } from '@footround/domain/RuleError';
+
+export const startOfToday = db => instantAt(localDay(db.now()), '00:00');
+
+export async function storedVisit(db, id) {
+  const visit = await db.get('appointment', id);
+  if (!visit) {
+    throw new RuleError('missing', 'This visit is no longer on this phone.');
+  }
+  return visit;
+}
 
 /** The visits of any status that overlap a span, in time order. */
 export async function visitsDuring(db, span) {

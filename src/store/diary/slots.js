@@ -1,5 +1,6 @@
 import { addDays, localDay, MINUTE_MS } from '@footround/domain/days';
 import { clashMessage, findClash } from '@footround/domain/diary/clashes';
+import { reasonAfter } from '@footround/domain/diary/reasons';
 import {
   keptOrNearestStart,
   nearestFreeStarts,
@@ -49,9 +50,14 @@ export const nextVisitOffer = defineQuery(
   DIARY,
   async (db, { appointmentId, weeks }) => {
     const last = await db.get('appointment', appointmentId);
-    const { patientId, durationMin, reason } = last;
+    const { patientId, durationMin } = last;
     const { address } = placeOf(last, await db.get('patient', patientId));
-    const visit = { patientId, durationMin, reason, address };
+    const visit = {
+      patientId,
+      durationMin,
+      reason: reasonAfter(last),
+      address,
+    };
     // A visit that was written up late may be due again already.
     let due = addWeeks(last.start, weeks);
     while (Date.parse(due) < db.now()) {

@@ -1,9 +1,10 @@
-import { localDay, toInstant } from '@footround/domain/days';
+import { localDay } from '@footround/domain/days';
 import { holdsSlot } from '@footround/domain/diary/clashes';
 import { daySpan, timeOffSpan, visitSpan } from '@footround/domain/diary/times';
 import { defineQuery } from '../defineQuery.js';
 import {
   describeVisits,
+  startOfToday,
   timeOffIn,
   visitsDuring,
   visitsFollowing,
@@ -51,8 +52,6 @@ export const bookedDuring = defineQuery(
     return visits.filter(holdsSlot).length;
   },
 );
-
-const startOfToday = db => toInstant(daySpan(localDay(db.now())).from);
 
 const upcomingVisits = (db, patientId) =>
   db.records(

@@ -6,15 +6,12 @@ import {
   withAddendum,
 } from '@footround/domain/notes/locking';
 import { lostByEditing } from '@footround/domain/notes/lostText';
-import { RuleError } from '@footround/domain/RuleError';
+import { storedVisit } from '../diary/reads.js';
 import { resolveConflict } from '../practice/conflicts.js';
 import { wholeCatalogue } from './notes.js';
 
 async function noteAndVisit(tx, id) {
-  const visit = await tx.get('appointment', id);
-  if (!visit) {
-    throw new RuleError('missing', 'This visit is no longer on this phone.');
-  }
+  const visit = await storedVisit(tx, id);
   return { visit, note: (await tx.get('note', id)) ?? blankNote(visit) };
 }
 
@@ -45,6 +42,7 @@ export async function lockNote(tx, id) {
     'note',
     signNote(note, {
       visit,
+      patient: await tx.get('patient', visit.patientId),
       practice: await tx.practice(),
       catalogue: await wholeCatalogue(tx),
       now: tx.now(),

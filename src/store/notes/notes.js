@@ -15,25 +15,26 @@ export const wholeCatalogue = db => treatments(db, { withArchived: true });
 async function notesOf(
   db,
   patientId,
-  { limit, before = END_OF_TIME, holding = '' },
+  { limit, offset = 0, before = END_OF_TIME, holding = '' },
 ) {
   const rows = await db.rows(
     `SELECT notes.data, start FROM appointments CROSS JOIN notes USING (id)
      WHERE appointments.patientId = ? AND start < ? AND instr(notes.data, ?)
-     ORDER BY start DESC LIMIT ?`,
-    [patientId, before, holding, limit],
+     ORDER BY start DESC LIMIT ? OFFSET ?`,
+    [patientId, before, holding, limit, offset],
   );
   return rows.map(row => ({ ...JSON.parse(row.data), visitAt: row.start }));
 }
 
 // `holding` spares parsing the notes that `wanted` could never accept.
 async function latestBefore(db, visit, { holding, wanted = () => true } = {}) {
-  let note = { visitAt: visit.start };
-  do {
-    const search = { limit: 1, before: note.visitAt, holding };
-    [note = null] = await notesOf(db, visit.patientId, search);
-  } while (note && !(isStanding(note) && wanted(note)));
-  return note;
+  for (let offset = 0; ; offset++) {
+    const search = { limit: 1, offset, before: visit.start, holding };
+    const [note = null] = await notesOf(db, visit.patientId, search);
+    if (!note || (isStanding(note) && wanted(note))) {
+      return note;
+    }
+  }
 }
 
 /** For pulses and for sensation, the last test as `{ at, abnormal }`, or null. */

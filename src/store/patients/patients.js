@@ -5,6 +5,7 @@ import { fullAddress } from '@footround/domain/patients/address';
 import { withUnseenAlerts } from '@footround/domain/patients/alerts';
 import { isLikelyDuplicate } from '@footround/domain/patients/duplicates';
 import { defineQuery } from '../defineQuery.js';
+import { startOfToday } from '../diary/reads.js';
 
 /** One patient by id, deleted (`archived`) or not. Null if there is none. */
 export const patientById = defineQuery(['patient'], (db, id) =>
@@ -37,6 +38,14 @@ export const visitsAhead = (db, patientId) =>
     [patientId, toInstant(db.now())],
   );
 
+// Today's count even once begun, since the next booking takes its address.
+const visitsToDo = (db, patientId) =>
+  db.records(
+    `SELECT data FROM appointments
+     WHERE patientId = ? AND start >= ? AND status IN ('booked', 'in_progress')`,
+    [patientId, startOfToday(db)],
+  );
+
 const changeVisits = (tx, visits, fields) =>
   tx.saveAll(
     'appointment',
@@ -54,7 +63,7 @@ export async function savePatient(tx, { seenAlerts, ...fields }) {
     ...(before && seenAlerts && withUnseenAlerts(fields, seenAlerts, before)),
   });
   if (before && fullAddress(before) !== fullAddress(patient)) {
-    const atHome = (await visitsAhead(tx, patient.id)).filter(visit =>
+    const atHome = (await visitsToDo(tx, patient.id)).filter(visit =>
       sameAddress(visit.address, fullAddress(before)),
     );
     await changeVisits(tx, atHome, { address: fullAddress(patient) });

@@ -1,5 +1,6 @@
 import { toInstant, utcDay } from '../../days.js';
 import { isUnpaid } from '../../invoices/balance.js';
+import { consentsReplaced } from '../../patients/consent.js';
 import { birthDateProblem, fullName } from '../../records/patient.js';
 import { RuleError } from '../../RuleError.js';
 
@@ -51,5 +52,10 @@ export function mergePatient(merge) {
     reportLosses(loser, winner, merge.report);
   }
   const archivedAt = winner.archivedAt ?? toInstant(context.now);
-  return { ...winner, archivedAt: winner.archived ? archivedAt : null };
+  return {
+    ...winner,
+    ...(current &&
+      newer && { earlierConsents: consentsReplaced(current, incoming) }),
+    archivedAt: winner.archived ? archivedAt : null,
+  };
 }

@@ -1,4 +1,5 @@
 import { localDay } from '@footround/domain/days';
+import { reasonAfter } from '@footround/domain/diary/reasons';
 import { addWeeks } from '@footround/domain/diary/times';
 import { recallWeeksOf } from '@footround/domain/patients/likely';
 import { useNavigation } from '@react-navigation/native';
@@ -43,7 +44,7 @@ export function useVisitLinks(visit) {
         openBooking({
           patientId,
           durationMin,
-          reason,
+          reason: completed ? reasonAfter(visit) : reason,
           day: completed ? dueBack : undefined,
         }),
     },

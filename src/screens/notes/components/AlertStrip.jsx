@@ -2,7 +2,7 @@ import {
   alertsAsked,
   alertsOf,
   describeAlert,
-  FOOT_RISKS,
+  footRiskOf,
 } from '@footround/domain/patients/alerts';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon, Tappable, Text } from '../../../components/common/index.js';
@@ -29,7 +29,7 @@ const WORDINGS = [
 
 function summaryOf(patient, lettersThatFit) {
   const alerts = alertsOf(patient);
-  const risk = FOOT_RISKS.find(({ value }) => value === patient.footRisk);
+  const risk = footRiskOf(patient);
   if (!alerts.length) {
     const asked = alertsAsked(patient);
     return dotted(asked ? 'No alerts' : 'Alerts: Not asked', risk?.summary);

@@ -1,22 +1,31 @@
 import { confirmCopied } from '@footround/domain/notes/copy';
 import { recordedLines } from '@footround/domain/notes/words';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, Column, Row, Text } from '../../../components/common/index.js';
 import FeetInWords from '../../../components/notes/FeetInWords.jsx';
 import { colors, radius, space } from '../../../styles/theme.js';
 import { formatDate } from '../../../utils/dates.js';
 import { useDraftField } from '../useDraft.js';
 
+const FOOT_WIDTH = 130;
+
 /** Last visit's findings, which stay out of the record until they are confirmed. */
 export default function CopiedFindings({ session, findings }) {
   const copiedFrom = useDraftField(session, 'copiedFrom');
+  const { fontScale } = useWindowDimensions();
   const source = copiedFrom ? formatDate(copiedFrom.visitAt) : 'last visit';
   return (
     <Column gap="sm" style={styles.panel}>
       <Text variant="label" color="warning">
         From {source}, not yet confirmed
       </Text>
-      <FeetInWords feet={findings} linesOf={recordedLines} />
+      <Row wrap align="flex-start">
+        <FeetInWords
+          feet={findings}
+          linesOf={recordedLines}
+          footStyle={[styles.foot, { flexBasis: FOOT_WIDTH * fontScale }]}
+        />
+      </Row>
       <Row gap="sm" wrap>
         <Button
           label="Confirm for today"
@@ -43,6 +52,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.warningTint,
   },
+  foot: { flexGrow: 1, flexShrink: 1 },
   confirm: {
     flexGrow: 1,
     maxWidth: '100%',

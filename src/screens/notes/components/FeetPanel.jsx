@@ -18,27 +18,25 @@ export default function FeetPanel({ session, patient, lastTested }) {
   const feet = useDraftField(session, 'footFindings');
   const copied = useDraftField(session, 'copiedFindings');
   return (
-    <Column style={styles.panel}>
+    <Column gap="sm" style={styles.panel}>
+      {/* A routine visit's two taps come first, in an order that slides no tick box under a finger. */}
+      <AllFeltRow
+        label="All four pulses felt"
+        test={PULSES}
+        {...{ session, lastTested }}
+      />
+      {copied && <CopiedFindings session={session} findings={copied} />}
+      <AllFeltRow
+        label="10 g felt at all ten sites"
+        test={SENSATION}
+        {...{ session, lastTested }}
+      />
       <FeetChart
         {...{ feet, copied }}
         onOpen={(side, view) =>
           sheets.open(FootSheet, { session, patient, first: { side, view } })
         }
       />
-      <Column gap="sm">
-        <AllFeltRow
-          label="All four pulses felt"
-          test={PULSES}
-          {...{ session, lastTested }}
-        />
-        <AllFeltRow
-          label="10 g felt at all ten sites"
-          test={SENSATION}
-          {...{ session, lastTested }}
-        />
-      </Column>
-      {/* Under the tests, so that neither slides beneath a finger as it closes. */}
-      {copied && <CopiedFindings session={session} findings={copied} />}
       {hasContent(feet) ? (
         <FeetInWords feet={feet} />
       ) : (

@@ -1,33 +1,36 @@
-import {
-  ListGroup,
-  ListRow,
-  Loaded,
-  Sheet,
-} from '../../../components/common/index.js';
+import { useNavigation } from '@react-navigation/native';
+import { Button, Loaded, Sheet } from '../../../components/common/index.js';
+import HealthRows from '../../../components/patients/HealthRows.jsx';
 import PatientAlerts from '../../../components/patients/PatientAlerts.jsx';
 import { useQuery } from '../../../hooks/useQuery.js';
 import { patientById } from '../../../store/patients/patients.js';
 
-const BLANK = 'Not recorded';
+/** What bears on today's care, and the way to take a history mid-visit. */
+export default function HealthSheet({ patientId, close }) {
+  const navigation = useNavigation();
 
-/** What bears on today's care, without leaving the note. */
-export default function HealthSheet({ patientId }) {
+  function edit() {
+    close();
+    navigation.navigate('PatientForm', { patientId });
+  }
+
   return (
-    <Sheet title="Alerts and health">
+    <Sheet
+      title="Alerts and health"
+      footer={
+        <Button
+          label="Edit their details"
+          icon="pencil-outline"
+          variant="secondary"
+          onPress={edit}
+        />
+      }
+    >
       <Loaded query={useQuery(patientById, patientId)}>
         {patient => (
           <>
             <PatientAlerts patient={patient} />
-            <ListGroup>
-              <ListRow
-                title="Medical history"
-                subtitle={patient.medicalHistory || BLANK}
-              />
-              <ListRow
-                title="Medication"
-                subtitle={patient.medication || BLANK}
-              />
-            </ListGroup>
+            <HealthRows patient={patient} />
           </>
         )}
       </Loaded>

@@ -10,6 +10,7 @@ import { useSheets } from '../../../hooks/useSheets.js';
 import { formatDate, formatDateTime } from '../../../utils/dates.js';
 import { dotted } from '../../../utils/words.js';
 import AddendumSheet from './AddendumSheet.jsx';
+import InErrorNotice from './InErrorNotice.jsx';
 import LostTexts from './LostTexts.jsx';
 import NoteBody from './NoteBody.jsx';
 import NoteFrame from './NoteFrame.jsx';
@@ -22,14 +23,7 @@ export default function LockedNote({ visit, patient, note, catalogue }) {
       {...{ visit, patient }}
       footer={<Button label="Add addendum" icon="plus" onPress={addAddendum} />}
     >
-      {isEnteredInError(note) && (
-        <Notice
-          tone="danger"
-          icon="cancel"
-          title="Entered in error"
-          body="This note is kept, but it is never copied and is left out of the foot history."
-        />
-      )}
+      {isEnteredInError(note) && <InErrorNotice visit={visit} />}
       <Notice
         tone={isEnteredInError(note) ? 'neutral' : 'good'}
         icon="lock-check-outline"

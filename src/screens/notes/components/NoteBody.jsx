@@ -1,5 +1,6 @@
 import { hasContent, SECTIONS } from '@footround/domain/notes/sections';
 import { treatmentNamesOf } from '@footround/domain/notes/treatments';
+import { footRiskOf } from '@footround/domain/patients/alerts';
 import { Fragment } from 'react';
 import {
   Column,
@@ -35,6 +36,18 @@ function Part({ mark, title, text, children }) {
  */
 export default function NoteBody({ note, catalogue, brief }) {
   const feet = note.footFindings;
+  const risk = footRiskOf(note);
+  const extras = {
+    objective: (
+      <>
+        {!brief && hasContent(feet) && <FeetChart feet={feet} />}
+        <FeetInWords feet={feet} />
+      </>
+    ),
+    assessment: risk && (
+      <Text color="secondary">Foot risk when signed: {risk.label}</Text>
+    ),
+  };
   const sections = SECTIONS.map(section => (
     <Part
       key={section.key}
@@ -42,12 +55,7 @@ export default function NoteBody({ note, catalogue, brief }) {
       title={section.title}
       text={note[section.key]}
     >
-      {section.key === 'objective' && (
-        <>
-          {!brief && hasContent(feet) && <FeetChart feet={feet} />}
-          <FeetInWords feet={feet} />
-        </>
-      )}
+      {extras[section.key]}
     </Part>
   ));
   const treatments = (

@@ -17,6 +17,7 @@ import FeetPanel from './FeetPanel.jsx';
 import FootRiskField from './FootRiskField.jsx';
 import LastNoteButton from './LastNoteButton.jsx';
 import NoteFrame from './NoteFrame.jsx';
+import OtherDayNotice from './OtherDayNotice.jsx';
 import QuickStart from './QuickStart.jsx';
 import SectionEditor from './SectionEditor.jsx';
 import SignSheet from './SignSheet.jsx';
@@ -92,6 +93,7 @@ export default function NoteEditor({
         {() => (
           <>
             <DraftGuard session={session} />
+            <OtherDayNotice visit={visit} />
             <DraftLostText noteId={visit.id} {...{ session, catalogue }} />
             <QuickStart {...{ session, lastNote, catalogue }} />
             <SectionEditor {...propsFor(SUBJECTIVE)} />

@@ -1,6 +1,7 @@
 import { LIMITS } from '@footround/domain/limits';
 import { StyleSheet } from 'react-native';
 import { TextField } from '../../../components/common/index.js';
+import { TARGET } from '../../../styles/theme.js';
 import { countOf } from '../../../utils/words.js';
 import { useDraftField } from '../useDraft.js';
 
@@ -36,5 +37,5 @@ export default function SectionText({ session, section, missing }) {
 
 const styles = StyleSheet.create({
   // Any taller, and the line being typed could fall behind the keyboard.
-  input: { minHeight: 72, maxHeight: 180 },
+  input: { minHeight: TARGET, maxHeight: 180 },
 });

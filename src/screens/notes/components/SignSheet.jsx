@@ -1,3 +1,4 @@
+import { unansweredPrompts } from '@footround/domain/notes/sections';
 import { fullName } from '@footround/domain/records/patient';
 import { Button, Notice } from '../../../components/common/index.js';
 import { useAfterDoubleTap } from '../../../hooks/useAfterDoubleTap.js';
@@ -8,7 +9,9 @@ import NoteBody from './NoteBody.jsx';
 
 /** The note as it will stand, since much of it may have been copied unread. */
 export default function SignSheet({ session, patient, catalogue, close }) {
-  const note = useDraftState(session, state => state.draft);
+  const draft = useDraftState(session, state => state.draft);
+  const note = { ...draft, footRisk: patient.footRisk };
+  const unanswered = unansweredPrompts(note).join('; ');
   // Lock note rises where Sign & lock was.
   const ready = useAfterDoubleTap();
   return (
@@ -31,6 +34,9 @@ export default function SignSheet({ session, patient, catalogue, close }) {
           body="The copied findings were not confirmed, so they will be left out."
         />
       )}
+      {unanswered ? (
+        <Notice tone="warning" body={`Left unanswered: ${unanswered}.`} />
+      ) : null}
       {!note.treatmentsDone.length && (
         <Notice tone="warning" body="No treatment is recorded." />
       )}

@@ -1,5 +1,9 @@
-import { CONSENT_KINDS, consentOf } from '@footround/domain/patients/consent';
-import { ListGroup, ListRow } from '../../../components/common/index.js';
+import {
+  CONSENT_KINDS,
+  consentOf,
+  earlierConsentsOf,
+} from '@footround/domain/patients/consent';
+import { ListGroup, ListRow, Text } from '../../../components/common/index.js';
 import {
   CONSENT_WORDS,
   describeConsent,
@@ -24,7 +28,13 @@ export default function ConsentRows({ patient }) {
             title={title}
             subtitle={describeConsent(consent)}
             onPress={() => change.run(kind)}
-          />
+          >
+            {earlierConsentsOf(patient, kind).map((answer, index) => (
+              <Text key={index} variant="small" color="muted">
+                Earlier: {describeConsent(answer)}
+              </Text>
+            ))}
+          </ListRow>
         );
       })}
     </ListGroup>

@@ -3,9 +3,9 @@ import { hasCarer } from '@footround/domain/patients/contacts';
 import { callLink, formatPhone } from '@footround/domain/patients/phones';
 import { useOpenMaps } from '../../../components/appointments/useOpenMaps.js';
 import { ListGroup } from '../../../components/common/index.js';
+import Detail from '../../../components/patients/Detail.jsx';
 import { useRuntime } from '../../../hooks/useRuntime.js';
 import { useTask } from '../../../hooks/useTask.js';
-import Detail from './Detail.jsx';
 
 function whatCarerGets({ carerGetsMessages, carerGetsInvoices }) {
   if (carerGetsMessages) {

@@ -71,14 +71,6 @@ export default function PatientForm({ stored, searched = '' }) {
         <IdentityFields control={control} setFocus={setFocus} />
         <FormField
           control={control}
-          name="phone"
-          label="Phone"
-          kind="phone"
-          autoComplete="off"
-          optional
-        />
-        <FormField
-          control={control}
           name="email"
           label="E-mail"
           kind="email"

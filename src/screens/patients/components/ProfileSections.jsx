@@ -2,12 +2,12 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Column, Tabs, useReveal } from '../../../components/common/index.js';
+import HealthRows from '../../../components/patients/HealthRows.jsx';
 import { space } from '../../../styles/theme.js';
 import { profileTabs } from '../profileTabs.js';
 import ConsentRows from './ConsentRows.jsx';
 import ContactRows from './ContactRows.jsx';
 import DeleteButton from './DeleteButton.jsx';
-import HealthRows from './HealthRows.jsx';
 import RecordRow from './RecordRow.jsx';
 
 const DETAILS = { value: 'details', label: 'Details' };

@@ -1,11 +1,11 @@
 import { localDay, toInstant } from '@footround/domain/days';
 import { recallWeeksOf } from '@footround/domain/patients/likely';
-import { Button, ListGroup } from '../../../components/common/index.js';
-import { useAction } from '../../../hooks/useAction.js';
-import { useToday } from '../../../hooks/useNow.js';
-import { savePatient } from '../../../store/patients/patients.js';
-import { formatDate } from '../../../utils/dates.js';
-import { countOf } from '../../../utils/words.js';
+import { Button, ListGroup } from '../common/index.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useToday } from '../../hooks/useNow.js';
+import { savePatient } from '../../store/patients/patients.js';
+import { formatDate } from '../../utils/dates.js';
+import { countOf } from '../../utils/words.js';
 import Detail from './Detail.jsx';
 
 export default function HealthRows({ patient }) {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Row, Text } from '../../../components/common/index.js';
-import { layout, space } from '../../../styles/theme.js';
+import { IconButton, Row, Text } from '../common/index.js';
+import { layout, space } from '../../styles/theme.js';
 
 /** A `label` over its `value`. `action` is an IconButton's props. */
 export default function Detail({ label, value, action }) {
