@@ -13,7 +13,9 @@ import { useDraftField } from '../useDraft.js';
 
 function whenTested(feet, test, lastTested) {
   if (isAssessed(feet, test)) {
-    return isAllFelt(feet, test) ? 'Tested today' : 'Partly tested today';
+    return isAllFelt(feet, test)
+      ? 'Tested this visit'
+      : 'Partly tested this visit';
   }
   const last = lastTested[test.key];
   if (!last) {
