@@ -1,4 +1,4 @@
-import { v5 as nameUuid } from 'uuid';
+import { parse, v5 as nameUuid, v7 as orderedUuid } from 'uuid';
 
 const MODULUS = 2 ** 31 - 1;
 
@@ -19,6 +19,11 @@ export function createChance(seed) {
     between,
     happens: probability => fraction() < probability,
     pick: list => list[between(0, list.length - 1)],
-    id: () => nameUuid(String(ids++), space),
+    // In the order that they are made, as the app's are.
+    id: () =>
+      orderedUuid({
+        msecs: ids,
+        random: parse(nameUuid(String(ids++), space)),
+      }),
   };
 }
