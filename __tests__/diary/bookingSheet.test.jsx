@@ -1,6 +1,6 @@
-import { addDays } from '@footround/domain/days';
+import { addDays, dateAt } from '@footround/domain/days';
 import { byStart, instantAt } from '@footround/domain/diary/times';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   choosePatient,
   chooseStart,
@@ -154,6 +154,30 @@ test('each clash in a repeat is moved or skipped before anything is saved', asyn
     { seriesId, start: instantAt(weeksOn(12), '11:00') },
     { seriesId, start: instantAt(weeksOn(18), '10:00') },
   ]);
+});
+
+test('a repeat that falls in a holiday can go to any day and time', async () => {
+  const app = await renderDiary();
+  await app.act(tx =>
+    tx.save('timeOff', {
+      start: instantAt(weeksOn(6), '00:00'),
+      end: instantAt(weeksOn(8), '00:00'),
+    }),
+  );
+  await press(/^Book 10:00, /);
+  await choosePatient('Siân');
+  await press('Repeat', 'switch');
+  await press(/^Another time for /);
+  for (const mode of ['date', 'time']) {
+    const [picker] = screen.UNSAFE_getAllByProps({
+      mode,
+      themeVariant: 'light',
+    });
+    act(() => picker.props.onValueChange({}, dateAt(weeksOn(9), '14:00')));
+    await press('Done');
+  }
+  await press('Book 4 visits');
+  expect((await newVisits(app))[1].start).toBe(instantAt(weeksOn(9), '14:00'));
 });
 
 test.each([

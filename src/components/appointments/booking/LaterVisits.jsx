@@ -1,7 +1,17 @@
+import { localClock, localDay } from '@footround/domain/days';
+import { instantAt } from '@footround/domain/diary/times';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../../hooks/useNow.js';
 import { colors, layout, space } from '../../../styles/theme.js';
-import { Button, Column, ListGroup, Row, Text } from '../../common/index.js';
+import {
+  Button,
+  ChoiceChip,
+  Column,
+  ListGroup,
+  Row,
+  Text,
+  useDatePicker,
+} from '../../common/index.js';
 import { formatStart } from '../visitWords.js';
 import NearestTimes from './NearestTimes.jsx';
 
@@ -24,6 +34,16 @@ function LaterVisit({ visit, skippedText, onAdjust }) {
   const when = formatStart(visit.start, useToday());
   const { text, color, clashes } = standingOf(visit, skippedText);
   const toggle = visit.skipped ? 'Include' : 'Skip';
+  const { pickDay, pickTime } = useDatePicker();
+
+  async function pickAnother() {
+    const day = await pickDay({ value: localDay(visit.start) });
+    const clock = day && (await pickTime({ value: localClock(visit.start) }));
+    if (clock) {
+      onAdjust({ start: instantAt(day, clock) });
+    }
+  }
+
   return (
     <Column gap="xs" style={[styles.visit, clashes && styles.clashing]}>
       <Row>
@@ -44,7 +64,14 @@ function LaterVisit({ visit, skippedText, onAdjust }) {
         />
       </Row>
       {!visit.skipped && visit.check?.nearest.length > 0 && (
-        <NearestTimes visit={visit} onPick={start => onAdjust({ start })} />
+        <NearestTimes visit={visit} onPick={start => onAdjust({ start })}>
+          <ChoiceChip
+            label="Another time"
+            aria-label={`Another time for ${when}`}
+            icon="calendar-outline"
+            onPress={pickAnother}
+          />
+        </NearestTimes>
       )}
     </Column>
   );

@@ -6,7 +6,7 @@ import { ChoiceChip, Row } from '../../common/index.js';
 import { formatStart } from '../visitWords.js';
 
 /** The free starts nearest to a planned `visit` that clashes, a tap each. */
-export default function NearestTimes({ visit, onPick }) {
+export default function NearestTimes({ visit, onPick, children }) {
   const today = useToday();
   const { nearest } = visit.check;
   const sameDay = start => localDay(start) === localDay(visit.start);
@@ -26,6 +26,7 @@ export default function NearestTimes({ visit, onPick }) {
           onPress={() => onPick(start)}
         />
       ))}
+      {children}
     </Row>
   );
 }
