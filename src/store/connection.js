@@ -1,12 +1,16 @@
-import pLimit from 'p-limit';
 import { throwStorageError } from './StorageError.js';
 
+const ignore = () => {};
+
 /**
- * Puts all use of a database driver in single file, so that no read sees half
- * a transaction. Each piece of work is handed `sql(text, params)`.
+ * Gives each transaction a database driver to itself, in the order asked, so that
+ * no read sees half of one. Reads between two transactions run side by side, so
+ * the screen in sight does not queue behind hidden ones. Each piece of work is
+ * handed `sql(text, params)`.
  */
 export function createConnection(driver) {
-  const inTurn = pLimit(1);
+  let writesEnded = Promise.resolve();
+  let allEnded = writesEnded;
   const sql = (text, params = []) =>
     driver.execute(text, params).catch(throwStorageError);
 
@@ -23,9 +27,22 @@ export function createConnection(driver) {
     }
   }
 
+  function read(work) {
+    const result = writesEnded.then(() => work(sql));
+    allEnded = Promise.all([allEnded, result.catch(ignore)]).then(ignore);
+    return result;
+  }
+
+  function alone(work) {
+    const result = allEnded.then(work);
+    writesEnded = result.then(ignore, ignore);
+    allEnded = writesEnded;
+    return result;
+  }
+
   return {
-    read: work => inTurn(() => work(sql)),
-    transaction: work => inTurn(() => inTransaction(work)),
-    close: () => inTurn(() => driver.close()),
+    read,
+    transaction: work => alone(() => inTransaction(work)),
+    close: () => alone(() => driver.close()),
   };
 }

@@ -1,6 +1,9 @@
 import { LIST, tableOf } from './tables.js';
 
-/** What a query is handed. A record here is its `data`, which holds its id. */
+/**
+ * What a query is handed. A record here is its `data`, which holds its id.
+ * Each answer waits its turn behind drawing, so ask for independent ones together.
+ */
 export function createReader(sql, { practitionerId, now }) {
   const records = async (text, params) =>
     (await sql(text, params)).map(row => JSON.parse(row.data));
@@ -12,6 +15,9 @@ export function createReader(sql, { practitionerId, now }) {
   }
 
   async function byId(type, ids) {
+    if (!ids.length) {
+      return {};
+    }
     const found = await records(
       `SELECT data FROM ${tableOf(type)} WHERE id IN ${LIST}`,
       [JSON.stringify(ids)],

@@ -27,10 +27,14 @@ export const visitsOnDay = defineQuery(SHOWN, async (db, day) => {
 /** The `visits` and `timeOff` that touch `count` days from `day`. */
 export const diaryDays = defineQuery(
   [...SHOWN, 'timeOff'],
-  async (db, { day, count }) => ({
-    visits: await listedVisits(db, daySpan(day, count)),
-    timeOff: await timeOffIn(db, daySpan(day, count)),
-  }),
+  async (db, { day, count }) => {
+    const span = daySpan(day, count);
+    const [visits, timeOff] = await Promise.all([
+      listedVisits(db, span),
+      timeOffIn(db, span),
+    ]);
+    return { visits, timeOff };
+  },
 );
 
 /** One described visit, with the booked ones `following` it in its series. */

@@ -9,18 +9,16 @@ const TALLY = `SELECT count(*) AS count, coalesce(sum(balanceMinor), 0) AS minor
  * `owedBackMinor`. Only unsettled invoices are read.
  */
 export const invoiceSummary = defineQuery(['invoice'], async (db, today) => {
+  const [statuses, [unpaid], [overdue], [owedBack]] = await Promise.all([
+    db.rows('SELECT status, count FROM invoiceCounts'),
+    db.rows(`${TALLY} WHERE status = 'issued'`),
+    db.rows(`${TALLY} WHERE status = 'issued' AND dueAt < ?`, [today]),
+    db.rows(`${TALLY} INDEXED BY invoices_owed_back WHERE balanceMinor < 0`),
+  ]);
   const counts = { draft: 0, issued: 0, paid: 0, void: 0 };
-  for (const row of await db.rows('SELECT status, count FROM invoiceCounts')) {
-    counts[row.status] = row.count;
+  for (const { status, count } of statuses) {
+    counts[status] = count;
   }
-  const [unpaid] = await db.rows(`${TALLY} WHERE status = 'issued'`);
-  const [overdue] = await db.rows(
-    `${TALLY} WHERE status = 'issued' AND dueAt < ?`,
-    [today],
-  );
-  const [owedBack] = await db.rows(
-    `${TALLY} INDEXED BY invoices_owed_back WHERE balanceMinor < 0`,
-  );
   return {
     counts: { ...counts, overdue: overdue.count, owedBack: owedBack.count },
     outstandingMinor: unpaid.minor,

@@ -13,13 +13,13 @@ import { TASK_TYPES, taskCount, taskItems } from './taskItems.js';
 export const MOST_COUNTED = 20;
 
 async function visitLines(db, limit) {
-  const lines = [];
-  let more = false;
-  for (const task of VISIT_TASKS) {
-    const items = await taskItems(db, task, limit + 1);
-    lines.push(...items.slice(0, limit).map(item => ({ task, item })));
-    more ||= items.length > limit;
-  }
+  const found = await Promise.all(
+    VISIT_TASKS.map(task => taskItems(db, task, limit + 1)),
+  );
+  const lines = VISIT_TASKS.flatMap((task, index) =>
+    found[index].slice(0, limit).map(item => ({ task, item })),
+  );
+  const more = found.some(items => items.length > limit);
   const patients = await db.byId(
     'patient',
     lines.map(({ item }) => item.patientId),
@@ -31,20 +31,25 @@ async function visitLines(db, limit) {
   return { lines: lines.map(named), more };
 }
 
+const groupLines = db =>
+  Promise.all(
+    GROUP_TASKS.map(async task => ({
+      task,
+      count: await taskCount(db, task, MOST_COUNTED + 1),
+    })),
+  );
+
 /**
  * To do's `lines`: up to `limit` of `{ task, item, name }` for each visit task,
  * with whether there are `more`, then `{ task, count }` for each group task.
  * Those are left out while the history is `partial`: old messages clear them.
  */
 export const toDo = defineQuery(TASK_TYPES, async (db, { limit, partial }) => {
-  const { lines, more } = await visitLines(db, limit);
-  for (const task of partial ? [] : GROUP_TASKS) {
-    const count = await taskCount(db, task, MOST_COUNTED + 1);
-    if (count) {
-      lines.push({ task, count });
-    }
-  }
-  return { lines, more };
+  const [{ lines, more }, groups] = await Promise.all([
+    visitLines(db, limit),
+    partial ? [] : groupLines(db),
+  ]);
+  return { lines: [...lines, ...groups.filter(line => line.count)], more };
 });
 
 /** Hides one `item` of a task, or all of them, for some `days` or else for good. */
