@@ -1,6 +1,7 @@
 import { clashMessage, holdsSlot } from '@footround/domain/diary/clashes';
 import { fullName } from '@footround/domain/records/patient';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCramped } from '../../hooks/useCramped.js';
 import { layout, space } from '../../styles/theme.js';
@@ -14,7 +15,7 @@ import { formatVisitTimes, VISIT_STATUS } from './visitWords.js';
  * A `visit` from visitsOnDay, which opens its Appointment. If `startable`, one
  * that is still to do has Start or Continue under it.
  */
-export default function VisitCard({ visit, startable = true }) {
+function VisitCard({ visit, startable = true }) {
   const navigation = useNavigation();
   const cramped = useCramped();
   const { id, patient, district, reason, clash } = visit;
@@ -70,6 +71,8 @@ export default function VisitCard({ visit, startable = true }) {
     </Card>
   );
 }
+
+export default memo(VisitCard);
 
 const styles = StyleSheet.create({
   body: { gap: space.sm, padding: space.lg, paddingBottom: space.md },

@@ -2,6 +2,9 @@ import { useEffect, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../styles/theme.js';
 
+// Most reads end sooner, and so cost no animation.
+const STILL_MS = 300;
+
 /** Pulsing grey shapes of the `count` cards to come, each `height` tall. */
 export default function Loading({ count = 3, height = 84, style }) {
   const [phase] = useState(() => new Animated.Value(0));
@@ -14,8 +17,11 @@ export default function Loading({ count = 3, height = 84, style }) {
         useNativeDriver: true,
       }),
     );
-    pulse.start();
-    return () => pulse.stop();
+    const wait = setTimeout(() => pulse.start(), STILL_MS);
+    return () => {
+      clearTimeout(wait);
+      pulse.stop();
+    };
   }, [phase]);
 
   // It starts faint, so that a quick read shows no flash.

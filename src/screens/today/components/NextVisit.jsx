@@ -1,6 +1,7 @@
 import { fullName } from '@footround/domain/records/patient';
 import { minutesUntil } from '@footround/domain/workflow/nextVisit';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   formatVisitTimes,
@@ -57,7 +58,7 @@ function Fact({ icon, label, text }) {
 }
 
 /** All that is needed on the way to a `visit` and at its door. */
-export default function NextVisit({ visit, now }) {
+function NextVisit({ visit, now }) {
   const navigation = useNavigation();
   const cramped = useCramped();
   const { id: appointmentId, patient, address, reason, status } = visit;
@@ -110,6 +111,8 @@ export default function NextVisit({ visit, now }) {
     </Card>
   );
 }
+
+export default memo(NextVisit);
 
 const styles = StyleSheet.create({
   card: { ...shadows.raised, borderRadius: radius.feature },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import VisitCard from '../../../components/appointments/VisitCard.jsx';
 import {
   Card,
@@ -6,7 +7,7 @@ import {
 } from '../../../components/common/index.js';
 
 /** The day's `visits`. The `next` one has its button in the StartBar. */
-export default function Visits({ visits, next, onBook }) {
+function Visits({ visits, next, onBook }) {
   if (!visits.length) {
     return (
       <Card flush>
@@ -31,3 +32,5 @@ export default function Visits({ visits, next, onBook }) {
     </>
   );
 }
+
+export default memo(Visits);
