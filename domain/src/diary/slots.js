@@ -18,7 +18,10 @@ const SLOTS_OFFERED = 6;
 
 /** The free runs in a window, each as its earliest and latest start. */
 function freeRuns(window, visit, diary) {
+  const reach = diary.travelMin * MINUTE_MS;
+  const around = { from: window.from - reach, to: window.to + reach };
   const blocks = otherVisits(visit, diary)
+    .filter(other => overlap(visitSpan(other), around))
     .map(other => {
       const { from, to } = visitSpan(other);
       const travel = travelBetween(visit, other, diary);

@@ -23,10 +23,8 @@ async function monthsUpTo(db, last, count) {
     addPeriods('month', last, index + 1 - count),
   );
   const totals = await totalsBetween(db, 'month', months[0], last);
-  return months.map(period => ({
-    period,
-    amountMinor: sumOf(totals.filter(total => total.period === period)),
-  }));
+  const taken = new Map(totals.map(total => [total.period, total]));
+  return months.map(period => taken.get(period) ?? { period, amountMinor: 0 });
 }
 
 // It starts and ends in mid-April, so its months are two parts and eleven wholes.

@@ -6,6 +6,7 @@ import {
 import { isStanding } from '@footround/domain/notes/locking';
 import { defineQuery } from '../defineQuery.js';
 import { treatments } from '../practice/treatments.js';
+import { mentioning } from '../schema/notes.js';
 
 const END_OF_TIME = '9999';
 
@@ -15,21 +16,21 @@ export const wholeCatalogue = db => treatments(db, { withArchived: true });
 async function notesOf(
   db,
   patientId,
-  { limit, offset = 0, before = END_OF_TIME, holding = '' },
+  { limit, offset = 0, before = END_OF_TIME, where = 'TRUE' },
 ) {
   const rows = await db.rows(
     `SELECT notes.data, start FROM appointments CROSS JOIN notes USING (id)
-     WHERE appointments.patientId = ? AND start < ? AND instr(notes.data, ?)
+     WHERE appointments.patientId = ? AND start < ? AND ${where}
      ORDER BY start DESC LIMIT ? OFFSET ?`,
-    [patientId, before, holding, limit, offset],
+    [patientId, before, limit, offset],
   );
   return rows.map(row => ({ ...JSON.parse(row.data), visitAt: row.start }));
 }
 
-// `holding` spares parsing the notes that `wanted` could never accept.
-async function latestBefore(db, visit, { holding, wanted = () => true } = {}) {
+// `where` spares reading the notes that `wanted` could never accept.
+async function latestBefore(db, visit, { where, wanted = () => true } = {}) {
   for (let offset = 0; ; offset++) {
-    const search = { limit: 1, offset, before: visit.start, holding };
+    const search = { limit: 1, offset, before: visit.start, where };
     const [note = null] = await notesOf(db, visit.patientId, search);
     if (!note || (isStanding(note) && wanted(note))) {
       return note;
@@ -38,19 +39,19 @@ async function latestBefore(db, visit, { holding, wanted = () => true } = {}) {
 }
 
 /** For pulses and for sensation, the last test as `{ at, abnormal }`, or null. */
-async function lastTested(db, visit) {
-  const results = {};
-  for (const test of TESTS) {
+async function lastTestResults(db, visit) {
+  async function resultOf(test) {
     const note = await latestBefore(db, visit, {
-      holding: JSON.stringify(test.key),
+      where: mentioning(test.key),
       wanted: ({ footFindings }) => isAssessed(footFindings, test),
     });
-    results[test.key] = note && {
+    const result = note && {
       at: note.visitAt,
       abnormal: hasAbnormalResult(note.footFindings, test),
     };
+    return [test.key, result];
   }
-  return results;
+  return Object.fromEntries(await Promise.all(TESTS.map(resultOf)));
 }
 
 /** A visit with its patient and its note, if it has one. Null with no such visit. */
@@ -58,18 +59,17 @@ export const visitNote = defineQuery(
   ['appointment', 'note', 'patient', 'treatment'],
   async (db, appointmentId) => {
     const visit = await db.get('appointment', appointmentId);
-    const patient = await db.get('patient', visit?.patientId);
-    if (!patient) {
+    if (!visit) {
       return null;
     }
-    return {
-      visit,
-      patient,
-      note: await db.get('note', appointmentId),
-      catalogue: await wholeCatalogue(db),
-      lastNote: await latestBefore(db, visit),
-      lastTested: await lastTested(db, visit),
-    };
+    const [patient, note, catalogue, lastNote, lastTested] = await Promise.all([
+      db.get('patient', visit.patientId),
+      db.get('note', appointmentId),
+      wholeCatalogue(db),
+      latestBefore(db, visit),
+      lastTestResults(db, visit),
+    ]);
+    return patient && { visit, patient, note, catalogue, lastNote, lastTested };
   },
 );
 
