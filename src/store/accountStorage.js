@@ -5,7 +5,7 @@ import { createDrafts, eraseDrafts } from './drafts.js';
 import { openStore } from './openStore.js';
 import { StorageError, throwStorageError } from './StorageError.js';
 
-const databaseNameOf = (serverUrl, practitionerId) =>
+export const databaseNameOf = (serverUrl, practitionerId) =>
   `practice-${nameUuid(`${serverUrl}/${practitionerId}`, nameUuid.URL)}`;
 
 const keyNameOf = databaseName => `key.${databaseName}`;

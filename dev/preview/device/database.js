@@ -33,6 +33,8 @@ export async function startDatabase({ onInUse }) {
   return {
     exists: name => call('exists', name),
     remove: name => call('remove', name),
+    /** For the benchmark: puts a File in place of a closed database. */
+    replace: (name, file) => call('replace', name, file),
     async open({ name }) {
       await call('open', name);
       return {

@@ -40,6 +40,12 @@ const methods = {
       .filter(file => file.startsWith(fileOf(name)))
       .forEach(file => pool.unlink(file)),
 
+  async replace(name, file) {
+    methods.remove(name);
+    const chunks = file.stream().getReader();
+    await pool.importDb(fileOf(name), async () => (await chunks.read()).value);
+  },
+
   async open(name) {
     // Room for the database, its journals and a temporary file.
     await pool.reserveMinimumCapacity(pool.getFileCount() + 4);
