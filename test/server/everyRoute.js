@@ -32,6 +32,7 @@ const OPEN_CALLS = {
   'GET /pay/:token/invoice.pdf': payLink,
   'POST /pay/:token/card': payLink,
   'GET /pay/:token/return': payLink,
+  'GET /pay/back/:attemptId': owner => ({ param: owner.attemptId }),
   'GET /downloads/:token': owner => ({ param: owner.downloadToken }),
 };
 const GUARDED_CALLS = {
@@ -137,6 +138,7 @@ async function furnishedAccount(server, gateway) {
     ...user,
     writes,
     patientId,
+    attemptId,
     invoiceId,
     linkToken,
     merchant,
