@@ -40,7 +40,7 @@ test('a newcomer sets up, signs out and gets it all back, on accessible screens'
   for (const name of [
     'Sync status',
     'Practice details',
-    'Treatment Catalogue',
+    'Treatment catalogue',
     'Privacy',
   ]) {
     await tap(name);
@@ -53,7 +53,7 @@ test('a newcomer sets up, signs out and gets it all back, on accessible screens'
   await tap('Sync and sign out');
   await signIn();
   await tap('Settings');
-  await tap('Treatment Catalogue');
+  await tap('Treatment catalogue');
   await tap('Nail cutting, £31.00');
   await expectScreen('Edit treatment');
 });

@@ -8,7 +8,7 @@ async function openCatalogue() {
     seed: tx => tx.save('treatment', aTreatment()),
   });
   await press('Settings');
-  await press('Treatment Catalogue');
+  await press('Treatment catalogue');
   return app;
 }
 
@@ -20,7 +20,7 @@ test('a treatment is added with its usual advice, and edited', async () => {
   await fill('Usual advice', 'Keep it covered.');
   await press('Save');
   await press(/Verruca care.*£19\.99/);
-  await fill('Length', '20');
+  await fill('Duration', '20');
   await press('Save');
 
   expect(screen.getByText('20 min')).toBeVisible();

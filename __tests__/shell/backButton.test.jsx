@@ -10,7 +10,7 @@ async function open(row) {
 }
 
 test('Android’s back button closes an untouched sheet, and then the screen', async () => {
-  await open('Treatment Catalogue');
+  await open('Treatment catalogue');
   await press('Add a treatment');
   await pressBack();
   expect(screen.queryByText('New treatment')).toBeNull();
@@ -20,7 +20,7 @@ test('Android’s back button closes an untouched sheet, and then the screen', a
 });
 
 test('it closes only the top sheet, and loses no typing', async () => {
-  await open('Treatment Catalogue');
+  await open('Treatment catalogue');
   await press('Add a treatment');
   await fill('Name', 'Verruca care');
   await pressBack();

@@ -57,6 +57,7 @@ body {
 }
 
 .picker,
+#phone select,
 dialog button {
   box-sizing: border-box;
   min-height: 48px;

@@ -10,7 +10,7 @@ export const PRACTICE = {
   invoicePrefix: 'FH-',
   paymentTermsDays: 14,
   address: '12 Fullers Yard, Ludlow, SY8 1ZQ',
-  phone: '+447700900100',
+  phone: '07700 900100',
   email: SAMPLE_LOGIN,
   bankAccountName: 'M Shah t/a Teme Valley Foot Care',
   bankSortCode: '00-12-34',

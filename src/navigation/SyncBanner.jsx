@@ -6,6 +6,7 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import {
+  BarText,
   Button,
   Icon,
   ProgressBar,
@@ -93,19 +94,21 @@ export default function SyncBanner({ children }) {
             backgroundColor: tones[banner.tone].tint,
           }}
         >
-          <Row gap="sm" style={styles.line}>
-            <Icon name={banner.icon} size={18} color={tones[banner.tone].ink} />
-            <Text
-              variant="label"
-              maxFontSizeMultiplier={1.4}
-              style={layout.fill}
-            >
-              {banner.text}
-            </Text>
-            {banner.action && (
-              <Button variant="quiet" compact {...banner.action} />
-            )}
-          </Row>
+          <BarText>
+            <Row gap="sm" style={styles.line}>
+              <Icon
+                name={banner.icon}
+                size={18}
+                color={tones[banner.tone].ink}
+              />
+              <Text variant="label" style={layout.fill}>
+                {banner.text}
+              </Text>
+              {banner.action && (
+                <Button variant="quiet" compact {...banner.action} />
+              )}
+            </Row>
+          </BarText>
           {'progress' in banner && (
             <ProgressBar label={banner.text} value={banner.progress} />
           )}

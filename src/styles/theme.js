@@ -94,6 +94,7 @@ export const type = {
 };
 
 export const MAX_TEXT_SCALE = 2;
+export const BAR_TEXT_SCALE = 1.4;
 
 export const space = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 };
 

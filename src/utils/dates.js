@@ -47,6 +47,10 @@ export function formatDay(when) {
   return `${weekday.slice(0, 3)} ${date} ${month.slice(0, 3)}`;
 }
 
+/** "Tue 16 Mar 2027" */
+export const formatDayAndYear = when =>
+  `${formatDay(when)} ${toDate(when).getFullYear()}`;
+
 /** "Tuesday 16 March" */
 export function formatLongDay(when) {
   const { weekday, date, month } = partsOf(when);

@@ -5,6 +5,9 @@ export const countOf = (count, one, many = `${one}s`) =>
 /** The parts that are present, as "10:00 · SY8". */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
+/** The same text, kept on one line. */
+export const unbroken = text => text.replace(/ /g, '\u00a0');
+
 export function initialsOf(name) {
   const [first, ...rest] = name.trim().split(/\s+/);
   return [first, ...rest.slice(-1)]

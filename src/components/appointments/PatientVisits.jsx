@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useQuery } from '../../hooks/useQuery.js';
 import { patientVisits } from '../../store/diary/visits.js';
-import { formatDay } from '../../utils/dates.js';
+import { formatDayAndYear } from '../../utils/dates.js';
 import { dotted } from '../../utils/words.js';
 import {
   Button,
@@ -22,7 +22,7 @@ function VisitRow({ visit }) {
   const { id, start, status, cancelReason, reason } = visit;
   return (
     <ListRow
-      title={`${formatDay(start)} ${new Date(start).getFullYear()}`}
+      title={formatDayAndYear(start)}
       subtitle={dotted(formatVisitTimes(visit), cancelReason ?? reason)}
       subtitleLines={2}
       trailing={<Chip {...VISIT_STATUS[status]} />}

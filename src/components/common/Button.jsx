@@ -1,6 +1,13 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useCramped } from '../../hooks/useCramped.js';
-import { colors, layout, radius, space, TARGET } from '../../styles/theme.js';
+import {
+  BAR_TEXT_SCALE,
+  colors,
+  layout,
+  radius,
+  space,
+  TARGET,
+} from '../../styles/theme.js';
 import Gradient from './Gradient.jsx';
 import Icon from './Icon.jsx';
 import Tappable from './Tappable.jsx';
@@ -58,7 +65,7 @@ export default function Button({
         <Text
           variant={compact ? 'label' : 'strong'}
           color={ink}
-          center={!detail}
+          center={!detail || cramped}
         >
           {label}
         </Text>
@@ -66,8 +73,9 @@ export default function Button({
           <Text
             variant="small"
             color={ink}
+            center={cramped}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
           >
             {detail}
           </Text>

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useCramped } from '../../hooks/useCramped.js';
 import { space } from '../../styles/theme.js';
 import Button from './Button.jsx';
 import Column from './Column.jsx';
@@ -14,10 +15,11 @@ export default function EmptyState({
   action,
   children,
 }) {
+  const cramped = useCramped();
   return (
-    <Column align="center" style={styles.frame}>
-      <IconBox icon={icon} tone={tone} size={72} round />
-      <Text role="heading" variant="title" center>
+    <Column align="center" style={[styles.frame, !cramped && styles.roomy]}>
+      {!cramped && <IconBox icon={icon} tone={tone} size={72} round />}
+      <Text role="heading" variant={cramped ? 'strong' : 'title'} center>
         {title}
       </Text>
       {hint ? (
@@ -32,6 +34,7 @@ export default function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, justifyContent: 'center', padding: space.xl },
+  frame: { flexGrow: 1, justifyContent: 'center' },
+  roomy: { padding: space.xl },
   action: { minWidth: 152, maxWidth: '100%', marginTop: space.sm },
 });

@@ -1,18 +1,14 @@
+import { useContext } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import {
-  colors,
-  fonts,
-  MAX_TEXT_SCALE,
-  space,
-  TARGET,
-} from '../../styles/theme.js';
+import { colors, fonts, space, TARGET } from '../../styles/theme.js';
+import { TextScaleLimit } from './BarText.jsx';
 
 /** A bare TextInput in the app's type, for a box that shows focus itself. */
 export default function Input({ style, ...props }) {
   return (
     <TextInput
       keyboardAppearance="light"
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={useContext(TextScaleLimit)}
       placeholderTextColor={colors.muted}
       style={[styles.input, style]}
       {...props}

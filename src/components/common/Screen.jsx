@@ -2,11 +2,12 @@ import { createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, space } from '../../styles/theme.js';
+import BarText from './BarText.jsx';
 import Footer from './Footer.jsx';
 import IconButton from './IconButton.jsx';
 import Row from './Row.jsx';
 import ScrollBody from './ScrollBody.jsx';
-import Text from './Text.jsx';
+import Titles from './Titles.jsx';
 
 /** The navigator gives a pushed screen `onBack`, and a tab `onSettings`. */
 export const HeaderContext = createContext({});
@@ -33,40 +34,30 @@ export default function Screen({
   return (
     <View style={[styles.screen, { paddingLeft: left, paddingRight: right }]}>
       <View style={[styles.header, { paddingTop: top }]}>
-        <Row gap="xs" style={[styles.bar, !onBack && styles.indented]}>
-          {onBack && (
-            <IconButton icon="arrow-left" label="Back" onPress={onBack} />
-          )}
-          <View style={styles.titles}>
-            <Text
-              role="heading"
-              variant="title"
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.4}
-            >
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text
-                variant="small"
-                color="secondary"
-                numberOfLines={2}
-                maxFontSizeMultiplier={1.4}
-              >
-                {subtitle}
-              </Text>
-            ) : null}
-          </View>
-          {actions}
-          {onSettings && (
-            <IconButton
-              icon="cog-outline"
-              label="Settings"
-              onPress={onSettings}
-            />
-          )}
-        </Row>
-        {pinned && <View style={styles.pinned}>{pinned}</View>}
+        <BarText>
+          <Row
+            gap="xs"
+            style={[
+              styles.bar,
+              !onBack && styles.indented,
+              !actions && !onSettings && styles.plainEnd,
+            ]}
+          >
+            {onBack && (
+              <IconButton icon="arrow-left" label="Back" onPress={onBack} />
+            )}
+            <Titles {...{ title, subtitle }} lines={2} style={styles.titles} />
+            {actions}
+            {onSettings && (
+              <IconButton
+                icon="cog-outline"
+                label="Settings"
+                onPress={onSettings}
+              />
+            )}
+          </Row>
+          {pinned && <View style={styles.pinned}>{pinned}</View>}
+        </BarText>
       </View>
       <View style={layout.fill}>
         {scroll ? (
@@ -96,9 +87,10 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  bar: { minHeight: 56, paddingHorizontal: space.xs },
-  titles: { flex: 1, paddingTop: space.xs, paddingBottom: 6 },
+  bar: { minHeight: 62, paddingHorizontal: space.xs },
+  titles: { paddingVertical: space.sm },
   indented: { paddingLeft: space.lg },
+  plainEnd: { paddingRight: space.lg },
   pinned: {
     gap: space.sm,
     paddingHorizontal: space.lg,

@@ -6,11 +6,12 @@ import { useBackButton } from '../../hooks/useBackButton.js';
 import { DISCARD_QUESTION } from '../../hooks/useLeaveGuard.js';
 import { useSheets } from '../../hooks/useSheets.js';
 import { colors, layout, radius, space } from '../../styles/theme.js';
+import BarText from './BarText.jsx';
 import Footer from './Footer.jsx';
 import IconButton from './IconButton.jsx';
 import Row from './Row.jsx';
 import ScrollBody from './ScrollBody.jsx';
-import Text from './Text.jsx';
+import Titles from './Titles.jsx';
 
 export const CloseSheetContext = createContext(null);
 
@@ -88,38 +89,23 @@ export default function Sheet({
           { transform: [{ translateY: drop }] },
         ]}
       >
-        <GestureDetector gesture={drag}>
-          <View collapsable={false} style={styles.head}>
-            <View style={styles.handle} />
-            <Row>
-              <View style={layout.fill}>
-                <Text
-                  role="heading"
-                  variant="title"
-                  maxFontSizeMultiplier={1.4}
-                >
-                  {title}
-                </Text>
-                {subtitle ? (
-                  <Text
-                    variant="small"
-                    color="secondary"
-                    maxFontSizeMultiplier={1.4}
-                  >
-                    {subtitle}
-                  </Text>
-                ) : null}
-              </View>
-              <IconButton
-                icon="close"
-                label="Close"
-                tone="neutral"
-                onPress={dismiss}
-              />
-            </Row>
-          </View>
-        </GestureDetector>
-        {pinned && <View style={styles.head}>{pinned}</View>}
+        <BarText>
+          <GestureDetector gesture={drag}>
+            <View collapsable={false} style={styles.head}>
+              <View style={styles.handle} />
+              <Row align="flex-start">
+                <Titles {...{ title, subtitle }} style={styles.titles} />
+                <IconButton
+                  icon="close"
+                  label="Close"
+                  tone="neutral"
+                  onPress={dismiss}
+                />
+              </Row>
+            </View>
+          </GestureDetector>
+          {pinned && <View style={styles.head}>{pinned}</View>}
+        </BarText>
         {scroll ? (
           <ScrollBody ref={bodyRef} contentStyle={styles.body}>
             {children}
@@ -142,6 +128,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   head: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  titles: { alignSelf: 'center' },
   handle: {
     alignSelf: 'center',
     width: 44,
@@ -150,5 +137,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     backgroundColor: colors.border,
   },
-  body: { paddingTop: space.xs },
+  body: { paddingTop: space.sm },
 });

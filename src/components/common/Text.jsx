@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { colors, MAX_TEXT_SCALE, type } from '../../styles/theme.js';
+import { colors, type } from '../../styles/theme.js';
+import { TextScaleLimit } from './BarText.jsx';
 
 /** Text. `variant` names one of the theme's `type`, and `color` one of its `colors`. */
 export default function Text({
@@ -11,7 +13,7 @@ export default function Text({
 }) {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={useContext(TextScaleLimit)}
       style={[
         type[variant],
         { color: colors[color] ?? color },

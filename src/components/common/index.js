@@ -1,5 +1,7 @@
 export { default as Avatar } from './Avatar.jsx';
+export { default as BarText } from './BarText.jsx';
 export { default as Button } from './Button.jsx';
+export { default as ButtonPair } from './ButtonPair.jsx';
 export { default as Card } from './Card.jsx';
 export { default as Chip } from './Chip.jsx';
 export { default as ChoiceChip } from './ChoiceChip.jsx';

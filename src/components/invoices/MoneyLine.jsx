@@ -27,7 +27,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-start',
-    justifyContent: 'flex-end',
     columnGap: space.sm,
   },
   label: { flexGrow: 1, flexShrink: 1 },

@@ -29,7 +29,7 @@ function Invoices({ patientId }) {
       {({ invoices, more }) =>
         invoices.length ? (
           <Column>
-            <Button compact {...create} />
+            <Button {...create} />
             {invoices.map(invoice => (
               <InvoiceRow
                 key={invoice.id}

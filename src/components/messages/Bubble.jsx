@@ -1,11 +1,15 @@
 import { StyleSheet, View } from 'react-native';
+import { useCramped } from '../../hooks/useCramped.js';
 import { colors, radius, space } from '../../styles/theme.js';
 import { Text } from '../common/index.js';
 
 /** A message's `text` under an optional `heading`. `faded` is for one not sent. */
 export default function Bubble({ heading, text, faded, selectable }) {
+  const cramped = useCramped();
   return (
-    <View style={[styles.bubble, faded && styles.faded]}>
+    <View
+      style={[styles.bubble, cramped && styles.wide, faded && styles.faded]}
+    >
       {heading ? (
         <Text variant="caption" color={faded ? 'secondary' : 'onPrimarySoft'}>
           {heading}
@@ -29,5 +33,6 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: space.xs,
     backgroundColor: colors.bubble,
   },
+  wide: { maxWidth: '100%' },
   faded: { backgroundColor: colors.border },
 });

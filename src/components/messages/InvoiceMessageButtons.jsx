@@ -7,10 +7,10 @@ import { Column, Text } from '../common/index.js';
 import { CHANNELS } from './channels.js';
 import MessageButton from './MessageButton.jsx';
 
-const LABELS = {
-  invoice: 'Send invoice',
-  overdue: 'Chase payment',
-  receipt: 'Send receipt',
+const BUTTONS = {
+  invoice: { label: 'Send invoice', icon: 'send-outline' },
+  overdue: { label: 'Chase payment', icon: 'cash-clock' },
+  receipt: { label: 'Send receipt', icon: 'send-outline' },
 };
 
 /** Sends an invoice, its chaser or its receipt, and says when each last went. */
@@ -24,8 +24,8 @@ export default function InvoiceMessageButtons({ invoice }) {
     return (
       <Column key={template} gap="xs">
         <MessageButton
-          label={LABELS[template]}
-          icon="send-outline"
+          {...BUTTONS[template]}
+          variant={index === 0 ? 'secondary' : 'quiet'}
           about={{ patientId, template, invoiceId }}
           unexplained={index < templates.length - 1}
         />

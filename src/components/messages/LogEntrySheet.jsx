@@ -45,7 +45,7 @@ export default function LogEntrySheet({ message, close }) {
         body={
           notSentAt
             ? `You marked it not sent on ${formatDateTime(notSentAt)}.`
-            : 'Footround cannot see whether it went from there. If it did not, mark it so and its task comes back.'
+            : 'Footround can’t see whether it went from there. If it did not, mark it so and its task comes back.'
         }
       />
     </Sheet>

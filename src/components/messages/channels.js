@@ -1,5 +1,5 @@
 import { formatPhone } from '@footround/domain/patients/phones';
-import { dotted } from '../../utils/words.js';
+import { dotted, unbroken } from '../../utils/words.js';
 
 // The phone cannot know that a message was delivered, so `logged` never says so.
 export const CHANNELS = {
@@ -22,8 +22,6 @@ export const CHANNELS = {
     logged: 'Opened in the share sheet',
   },
 };
-
-const unbroken = text => text.replace(/ /g, '\u00a0');
 
 /** "To Ann Price · 07700 900123" */
 export const addressLine = (name, address, channel) =>

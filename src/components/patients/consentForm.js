@@ -11,7 +11,7 @@ export const CONSENT_WORDS = {
     title: 'Consent to treatment',
     icon: 'clipboard-check-outline',
     meaning: 'to have their feet examined and treated',
-    without: 'A visit cannot start without it.',
+    without: 'A visit can’t start without it.',
   },
   messaging: {
     title: 'Consent to messaging',

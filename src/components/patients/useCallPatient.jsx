@@ -3,7 +3,7 @@ import { callLink, formatPhone } from '@footround/domain/patients/phones';
 import { useRuntime } from '../../hooks/useRuntime.js';
 import { useSheets } from '../../hooks/useSheets.js';
 import { useTask } from '../../hooks/useTask.js';
-import { dotted } from '../../utils/words.js';
+import { dotted, unbroken } from '../../utils/words.js';
 import { ListGroup, ListRow, Sheet } from '../common/index.js';
 
 const ROLES = { patient: 'Patient', carer: 'Carer or relative' };
@@ -17,7 +17,10 @@ function CallSheet({ people, close }) {
             key={person.who}
             icon="phone-outline"
             title={person.name}
-            subtitle={dotted(ROLES[person.who], formatPhone(person.phone))}
+            subtitle={dotted(
+              ROLES[person.who],
+              unbroken(formatPhone(person.phone)),
+            )}
             onPress={() => close(person)}
           />
         ))}

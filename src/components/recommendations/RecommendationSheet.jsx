@@ -1,5 +1,4 @@
 import { fullName } from '@footround/domain/records/patient';
-import { StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/useAction.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { useSheets } from '../../hooks/useSheets.js';
@@ -8,7 +7,7 @@ import { useZodForm } from '../../hooks/useZodForm.js';
 import { readyMessage } from '../../store/messages/readyMessages.js';
 import { treatments } from '../../store/practice/treatments.js';
 import { saveRecommendation } from '../../store/recommendations/recommendations.js';
-import { Button, Loaded, Row, Sheet } from '../common/index.js';
+import { ButtonPair, Loaded, Sheet } from '../common/index.js';
 import ComposeSheet from '../messages/ComposeSheet.jsx';
 import ObstacleNotice from '../messages/ObstacleNotice.jsx';
 import RecommendationFields from './RecommendationFields.jsx';
@@ -53,23 +52,21 @@ export default function RecommendationSheet({
       subtitle={ready && fullName(ready.patient)}
       dirty={form.formState.isDirty}
       footer={
-        <Row gap="sm" align="stretch">
-          <Button
-            label="Save"
-            variant={ready?.blocked ? 'main' : 'secondary'}
-            fill
-            disabled={save.busy}
-            onPress={saveThen(() => toast.success('Saved'))}
-          />
-          <Button
-            label="Save and share"
-            variant={ready?.blocked ? 'secondary' : 'main'}
-            style={styles.wider}
-            disabled={save.busy || Boolean(ready?.blocked)}
-            accessibilityHint={ready?.blocked?.reason}
-            onPress={saveThen(share)}
-          />
-        </Row>
+        <ButtonPair
+          lesser={{
+            label: 'Save',
+            variant: ready?.blocked ? 'main' : 'secondary',
+            disabled: save.busy,
+            onPress: saveThen(() => toast.success('Saved')),
+          }}
+          main={{
+            label: 'Save and share',
+            variant: ready?.blocked ? 'secondary' : 'main',
+            disabled: save.busy || Boolean(ready?.blocked),
+            accessibilityHint: ready?.blocked?.reason,
+            onPress: saveThen(share),
+          }}
+        />
       }
     >
       <Loaded query={catalogue}>
@@ -79,5 +76,3 @@ export default function RecommendationSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ wider: { flex: 1.6 } });

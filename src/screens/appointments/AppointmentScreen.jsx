@@ -1,8 +1,8 @@
 import { canMove } from '@footround/domain/diary/moves';
 import { useBooking } from '../../components/appointments/useBooking.js';
 import {
+  Button,
   EmptyState,
-  IconButton,
   Loaded,
   Screen,
 } from '../../components/common/index.js';
@@ -43,9 +43,12 @@ export default function AppointmentScreen({ route }) {
       actions={
         visit &&
         canMove(visit, 'edit') && (
-          <IconButton
+          <Button
+            label="Edit"
+            aria-label="Edit appointment"
             icon="pencil-outline"
-            label="Edit appointment"
+            variant="quiet"
+            compact
             onPress={() => openBooking({ visit })}
           />
         )

@@ -9,7 +9,7 @@ import {
 } from '../../components/common/index.js';
 import { useToday } from '../../hooks/useNow.js';
 import { TARGET } from '../../styles/theme.js';
-import { formatDay, formatMonth } from '../../utils/dates.js';
+import { formatDayAndYear, formatMonth } from '../../utils/dates.js';
 import DayStrip from './components/DayStrip.jsx';
 import DiaryActions from './components/DiaryActions.jsx';
 import DiaryControls from './components/DiaryControls.jsx';
@@ -56,9 +56,7 @@ export default function DiaryScreen({ route, navigation }) {
   return (
     <Screen
       title="Diary"
-      subtitle={
-        view.isWeek ? formatMonth(day) : `${formatDay(day)} ${day.slice(0, 4)}`
-      }
+      subtitle={view.isWeek ? formatMonth(day) : formatDayAndYear(day)}
       scroll={Boolean(query.error)}
       actions={<DiaryActions day={day} onShow={show} />}
       pinned={

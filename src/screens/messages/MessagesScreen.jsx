@@ -24,6 +24,8 @@ export default function MessagesScreen({ navigation }) {
   const [asked, setAsked] = useState({ text: '', limit: PAGE });
   const query = useQuery(threads, asked, { keepPrevious: true });
 
+  const hasNone = !query.data?.searched && query.data?.threads.length === 0;
+
   const openThread = patientId => navigation.navigate('Thread', { patientId });
 
   const startThread = useTask(async () => {
@@ -49,7 +51,7 @@ export default function MessagesScreen({ navigation }) {
         icon="message-text-outline"
         title="No messages yet"
         hint="Each reminder, recommendation and invoice that you send is kept here, by patient."
-        action={newMessage}
+        action={{ ...newMessage, icon: 'pencil-outline' }}
       />
     );
 
@@ -58,11 +60,13 @@ export default function MessagesScreen({ navigation }) {
       title="Messages"
       scroll={false}
       pinned={
-        <SearchField
-          label="Find a patient"
-          value={asked.text}
-          onChange={text => setAsked({ text, limit: PAGE })}
-        />
+        !hasNone && (
+          <SearchField
+            label="Find a patient"
+            value={asked.text}
+            onChange={text => setAsked({ text, limit: PAGE })}
+          />
+        )
       }
       floating={
         query.data?.threads.length > 0 && (

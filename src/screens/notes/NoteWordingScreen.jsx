@@ -7,6 +7,7 @@ import {
   Notice,
   Screen,
 } from '../../components/common/index.js';
+import { useCramped } from '../../hooks/useCramped.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { useSheets } from '../../hooks/useSheets.js';
 import { phrasesBySection } from '../../store/notes/wording.js';
@@ -16,6 +17,7 @@ import TemplateList from './components/TemplateList.jsx';
 import TemplateSheet from './components/TemplateSheet.jsx';
 
 export default function NoteWordingScreen() {
+  const cramped = useCramped();
   const sheets = useSheets();
   const phrases = useQuery(phrasesBySection);
   return (
@@ -40,7 +42,9 @@ export default function NoteWordingScreen() {
             {SECTIONS.map(section => (
               <ListRow
                 key={section.key}
-                leading={<SectionLetter section={section} size={40} />}
+                leading={
+                  !cramped && <SectionLetter section={section} size={40} />
+                }
                 title={section.title}
                 subtitle={bySection[section.key].join(' ') || 'No phrases'}
                 subtitleLines={2}

@@ -40,7 +40,7 @@ export default function CatalogueScreen() {
 
   return (
     <Screen
-      title="Treatment Catalogue"
+      title="Treatment catalogue"
       footer={
         <Button
           label="Add a treatment"

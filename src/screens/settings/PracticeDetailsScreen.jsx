@@ -24,7 +24,7 @@ import { editedFields, practiceDetailsForm } from './practiceDetailsForm.js';
 
 const skipQuestion = ({ invoicePrefix, nextInvoiceSeq }) => ({
   title: `Skip ahead to ${formatInvoiceNumber(invoicePrefix, nextInvoiceSeq)}?`,
-  body: 'Invoice numbers only go up, so this cannot be undone.',
+  body: 'Invoice numbers only go up, so this can’t be undone.',
   confirmLabel: 'Skip ahead and save',
 });
 

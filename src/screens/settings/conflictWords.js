@@ -35,7 +35,7 @@ const WORDS = {
   alerts: conflict => ({
     title: 'A medical alert was dropped',
     body: [
-      'The version that was kept lacks:',
+      'This patient was changed on two devices. The version that was kept lacks:',
       ...alertsOf(conflict.lost).map(describeAlert),
     ].join('\n• '),
     restore: 'Put it back',
@@ -46,7 +46,11 @@ const WORDS = {
     const kind = consentKindOf(conflict.lost);
     return {
       title: `Two answers for consent to ${kind}`,
-      body: `It now stands as ${answerOf(conflict.patient ?? {}, kind)}. The other version had it as ${answerOf(conflict.lost, kind)}.`,
+      body: [
+        'Two devices disagree.',
+        `As it stands: ${answerOf(conflict.patient ?? {}, kind)}`,
+        `The other: ${answerOf(conflict.lost, kind)}`,
+      ].join('\n• '),
       restore: 'Use the other',
       dismiss: 'Keep as it stands',
       open: toPatient(conflict),

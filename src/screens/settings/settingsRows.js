@@ -10,8 +10,8 @@ const practice = [
   {
     route: 'Catalogue',
     icon: 'clipboard-list-outline',
-    title: 'Treatment Catalogue',
-    subtitle: 'Prices, lengths and usual advice',
+    title: 'Treatment catalogue',
+    subtitle: 'Prices, durations and usual advice',
   },
   {
     route: 'CardPayments',

@@ -28,9 +28,10 @@ import {
 import { countOf, dotted } from '../../../utils/words.js';
 
 function Fact({ icon, label, text }) {
+  const cramped = useCramped();
   return text ? (
     <Row align="flex-start">
-      <Icon name={icon} color="primary" style={styles.icon} />
+      {!cramped && <Icon name={icon} color="primary" style={styles.icon} />}
       <View style={layout.fill}>
         <Text variant="small" color="muted">
           {label}

@@ -101,7 +101,6 @@ export default function VoidSheet({ invoice, payments, twin, reason, close }) {
         name="reason"
         as={ReasonField}
         common={REASONS}
-        scroll
       />
       {byHandMinor > 0 && (
         <FormField

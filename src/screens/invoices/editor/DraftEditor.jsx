@@ -2,13 +2,11 @@ import { totalsProblem } from '@footround/domain/invoices/totals';
 import { fullName } from '@footround/domain/records/patient';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { v7 as uuid } from 'uuid';
 import {
-  Button,
+  ButtonPair,
   IconButton,
   Notice,
-  Row,
   Screen,
 } from '../../../components/common/index.js';
 import { useAfterDoubleTap } from '../../../hooks/useAfterDoubleTap.js';
@@ -108,27 +106,23 @@ export default function DraftEditor({
         )
       }
       footer={
-        <Row gap="sm" align="stretch" wrap>
-          <Button
-            label="Save draft"
-            variant="secondary"
-            disabled={finish.busy}
-            ready={ready}
-            onPress={save}
-            style={styles.save}
-          />
-          <Button
-            label={
+        <ButtonPair
+          lesser={{
+            label: 'Save draft',
+            disabled: finish.busy,
+            ready,
+            onPress: save,
+          }}
+          main={{
+            label:
               isEmpty || totalsProblem(draft)
                 ? 'Issue'
-                : `Issue for ${money.brief(draft.totalMinor)}`
-            }
-            busy={finish.busy}
-            ready={ready}
-            onPress={isEmpty ? () => setTriedEmpty(true) : issue}
-            style={styles.issue}
-          />
-        </Row>
+                : `Issue for ${money.brief(draft.totalMinor)}`,
+            busy: finish.busy,
+            ready,
+            onPress: isEmpty ? () => setTriedEmpty(true) : issue,
+          }}
+        />
       }
     >
       {movingMinor > 0 && (
@@ -145,8 +139,3 @@ export default function DraftEditor({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  save: { flexGrow: 1 },
-  issue: { flexGrow: 4, flexShrink: 1 },
-});

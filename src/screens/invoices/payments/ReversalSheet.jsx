@@ -136,7 +136,6 @@ export default function ReversalSheet({ invoice, payment, start, close }) {
         name="reason"
         as={ReasonField}
         common={reasons}
-        scroll
       />
       {!byCard && kind === 'refund' && (
         <FormField

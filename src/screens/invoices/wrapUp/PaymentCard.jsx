@@ -46,7 +46,7 @@ export default function PaymentCard({ invoice, dueMinor, step }) {
         },
         taking && { label: 'Other amount', onPress: step.payOtherAmount },
         !step.open &&
-          (isDraft || dueMinor > 0) && {
+          (isDraft ? step.skipped : dueMinor > 0) && {
             label: isDraft ? 'Invoice now' : 'Take payment',
             onPress: step.reopen,
           },
@@ -67,9 +67,7 @@ export default function PaymentCard({ invoice, dueMinor, step }) {
           color="warning"
         />
       )}
-      {taking && (
-        <TenderChips scroll value={step.tender} onChange={step.setTender} />
-      )}
+      {taking && <TenderChips value={step.tender} onChange={step.setTender} />}
     </StepCard>
   );
 }

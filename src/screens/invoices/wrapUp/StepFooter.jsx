@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { Button, Row } from '../../../components/common/index.js';
+import { BarText, Button, Row } from '../../../components/common/index.js';
 import { useAfterDoubleTap } from '../../../hooks/useAfterDoubleTap.js';
 
 /**
@@ -12,19 +12,21 @@ export default function StepFooter({ main, others = [] }) {
   return (
     <>
       {others.length > 0 && (
-        <Row gap="sm" align="stretch">
-          {others.map(button => (
-            <Button
-              key={button.label}
-              variant="secondary"
-              compact
-              style={styles.other}
-              {...button}
-              ready={ready}
-              disabled={main.busy}
-            />
-          ))}
-        </Row>
+        <BarText>
+          <Row gap="sm" align="stretch">
+            {others.map(button => (
+              <Button
+                key={button.label}
+                variant="secondary"
+                compact
+                style={styles.other}
+                {...button}
+                ready={ready}
+                disabled={main.busy}
+              />
+            ))}
+          </Row>
+        </BarText>
       )}
       <Button {...main} ready={ready} disabled={main.disabled} />
     </>

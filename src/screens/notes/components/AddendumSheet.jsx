@@ -39,7 +39,7 @@ export default function AddendumSheet({ note, lost, close }) {
         control={control}
         name="text"
         label="Addendum"
-        hint="It is stamped with the time, and cannot be changed afterwards."
+        hint="It is stamped with the time, and can’t be changed afterwards."
         multiline
         autoFocus={!lost}
       />
@@ -49,7 +49,7 @@ export default function AddendumSheet({ note, lost, close }) {
           name="enteredInError"
           as={SwitchRow}
           label="The note was entered in error"
-          hint="For the wrong patient, say. It is kept, but never copied or shown in the foot history. This cannot be undone."
+          hint="For the wrong patient, say. It is kept, but never copied or shown in the foot history. This can’t be undone."
         />
       )}
     </Sheet>

@@ -1,3 +1,4 @@
+import { fullName } from '@footround/domain/records/patient';
 import { useNavigation } from '@react-navigation/native';
 import { Button, Loaded, Sheet } from '../../../components/common/index.js';
 import HealthRows from '../../../components/patients/HealthRows.jsx';
@@ -8,6 +9,7 @@ import { patientById } from '../../../store/patients/patients.js';
 /** What bears on today's care, and the way to take a history mid-visit. */
 export default function HealthSheet({ patientId, close }) {
   const navigation = useNavigation();
+  const query = useQuery(patientById, patientId);
 
   function edit() {
     close();
@@ -17,6 +19,7 @@ export default function HealthSheet({ patientId, close }) {
   return (
     <Sheet
       title="Alerts and health"
+      subtitle={query.data && fullName(query.data)}
       footer={
         <Button
           label="Edit their details"
@@ -26,7 +29,7 @@ export default function HealthSheet({ patientId, close }) {
         />
       }
     >
-      <Loaded query={useQuery(patientById, patientId)}>
+      <Loaded query={query}>
         {patient => (
           <>
             <PatientAlerts patient={patient} />

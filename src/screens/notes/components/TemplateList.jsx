@@ -9,7 +9,9 @@ import { noteTemplates } from '../../../store/notes/wording.js';
 import { dotted } from '../../../utils/words.js';
 
 const preview = template =>
-  dotted(...SECTIONS.flatMap(({ key }) => template[key].split(/:? *\n|: *$/)));
+  dotted(
+    ...SECTIONS.flatMap(({ key }) => template[key].split(/[:.]? *\n|[:.] *$/)),
+  );
 
 export default function TemplateList({ title, onChoose }) {
   return (

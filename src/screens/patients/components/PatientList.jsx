@@ -8,13 +8,15 @@ import { Icon, Row, Text } from '../../../components/common/index.js';
 import PatientRow from '../../../components/patients/PatientRow.jsx';
 import { useToday } from '../../../hooks/useNow.js';
 import { colors, layout, space } from '../../../styles/theme.js';
-import { dotted } from '../../../utils/words.js';
+import { dotted, unbroken } from '../../../utils/words.js';
 
 const initialOf = patient =>
   patient && fold(patient.lastName).charAt(0).toUpperCase();
 
 const phoneLine = ({ phone, carerPhone }) =>
-  phone ? formatPhone(phone) : carerPhone && `Carer ${formatPhone(carerPhone)}`;
+  phone
+    ? unbroken(formatPhone(phone))
+    : carerPhone && `Carer ${unbroken(formatPhone(carerPhone))}`;
 
 const Entry = memo(({ patient, letter, today, onOpen }) => (
   <View>

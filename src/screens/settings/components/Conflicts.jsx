@@ -43,11 +43,13 @@ export default function Conflicts({ conflicts, catalogue }) {
           },
           dismiss && {
             label: dismiss,
+            variant: restore ? 'secondary' : 'quiet',
             ready,
             onPress: () => settle.run(resolveConflict, id),
           },
           {
             label: open.label,
+            variant: restore ? 'quiet' : 'secondary',
             onPress: () => navigation.navigate(...open.route),
           },
         ]}
@@ -60,7 +62,7 @@ export default function Conflicts({ conflicts, catalogue }) {
   return (
     conflicts.length > 0 && (
       <>
-        <SectionTitle title="Changed on two devices" />
+        <SectionTitle title="For you to check" />
         {conflicts.map(toCard)}
       </>
     )

@@ -5,14 +5,16 @@ import {
   Row,
   Text,
 } from '../../../components/common/index.js';
+import { useCramped } from '../../../hooks/useCramped.js';
 import { useSyncSummary } from '../useSyncSummary.js';
 
 export default function SyncSummary() {
   const { tone, icon, title, detail, lastSynced } = useSyncSummary();
+  const cramped = useCramped();
   return (
     <Card>
       <Row>
-        <IconBox icon={icon} tone={tone} size={52} round />
+        {!cramped && <IconBox icon={icon} tone={tone} size={52} round />}
         <Column gap="none" fill aria-live="polite">
           <Text role="heading" variant="heading">
             {title}

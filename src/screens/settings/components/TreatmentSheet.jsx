@@ -83,7 +83,7 @@ export default function TreatmentSheet({ treatment, close }) {
           control={control}
           name="durationMin"
           as={NumberField}
-          label="Length"
+          label="Duration"
           suffix="min"
           fill
         />
