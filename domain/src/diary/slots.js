@@ -18,10 +18,7 @@ const SLOTS_OFFERED = 6;
 
 /** The free runs in a window, each as its earliest and latest start. */
 function freeRuns(window, visit, diary) {
-  const reach = diary.travelMin * MINUTE_MS;
-  const around = { from: window.from - reach, to: window.to + reach };
   const blocks = otherVisits(visit, diary)
-    .filter(other => overlap(visitSpan(other), around))
     .map(other => {
       const { from, to } = visitSpan(other);
       const travel = travelBetween(visit, other, diary);
@@ -45,6 +42,18 @@ function freeRuns(window, visit, diary) {
   return runs;
 }
 
+/** Gives the diary of any one day: the visits on it, or a journey away from it. */
+function dayByDay(diary) {
+  const spans = diary.visits.map(visitSpan);
+  const travel = diary.travelMin * MINUTE_MS;
+  return day => {
+    const { from, to } = daySpan(day);
+    const around = { from: from - travel, to: to + travel };
+    const visits = diary.visits.filter((_, at) => overlap(spans[at], around));
+    return { ...diary, visits };
+  };
+}
+
 const notBefore = (earliest, { from, to }) => ({
   from: Math.max(from, earliest),
   to,
@@ -60,10 +69,12 @@ export function nearestFreeStarts(visit, diary, { days, earliest }) {
     day === localDay(wanted) && !isInHours(visit, diary)
       ? daySpan(day)
       : workingSpan(day, diary.workingHours);
+  const diaryOn = dayByDay(diary);
   return days
-    .map(windowOn)
-    .filter(Boolean)
-    .flatMap(window => freeRuns(notBefore(earliest, window), visit, diary))
+    .filter(windowOn)
+    .flatMap(day =>
+      freeRuns(notBefore(earliest, windowOn(day)), visit, diaryOn(day)),
+    )
     .map(({ first, last }) => Math.min(Math.max(wanted, first), last))
     .sort((a, b) => Math.abs(a - wanted) - Math.abs(b - wanted) || b - a)
     .slice(0, NEAREST_OFFERED)
@@ -124,7 +135,10 @@ function bestSlotOn(day, visit, diary, earliest) {
  * then the soonest of the rest.
  */
 export function suggestSlots(visit, diary, { days, earliest }) {
-  const slots = days.flatMap(day => bestSlotOn(day, visit, diary, earliest));
+  const diaryOn = dayByDay(diary);
+  const slots = days.flatMap(day =>
+    bestSlotOn(day, visit, diaryOn(day), earliest),
+  );
   const those = near => slots.filter(slot => slot.near === near);
   const nearby = [...those('address'), ...those('district')].slice(
     0,

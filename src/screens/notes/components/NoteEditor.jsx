@@ -5,10 +5,12 @@ import { Keyboard } from 'react-native';
 import { IconButton, Loaded } from '../../../components/common/index.js';
 import VisitRecommendations from '../../../components/recommendations/VisitRecommendations.jsx';
 import { useKeyboardShown } from '../../../hooks/useKeyboardShown.js';
+import { useQuery } from '../../../hooks/useQuery.js';
 import { useRuntime } from '../../../hooks/useRuntime.js';
 import { useSheets } from '../../../hooks/useSheets.js';
 import { useTask } from '../../../hooks/useTask.js';
 import { lockNote } from '../../../store/notes/actions.js';
+import { phrasesBySection } from '../../../store/notes/wording.js';
 import { useDraftSession } from '../useDraftSession.js';
 import DraftGuard from './DraftGuard.jsx';
 import DraftLostText from './DraftLostText.jsx';
@@ -37,6 +39,8 @@ export default function NoteEditor({
   const sheets = useSheets();
   const opened = useDraftSession(visit);
   const session = opened.data;
+  // Read while the draft opens, so that the editor is drawn once and whole.
+  const phrases = useQuery(phrasesBySection);
   const editors = useRef({}).current;
   // The keyboard needs the footer's room, and a stray thumb must not find Sign & lock.
   const typing = useKeyboardShown();
@@ -66,6 +70,7 @@ export default function NoteEditor({
     },
     session,
     section,
+    phrases,
     refused,
   });
 

@@ -6,9 +6,7 @@ import {
   Row,
   SideScroll,
 } from '../../../components/common/index.js';
-import { useQuery } from '../../../hooks/useQuery.js';
 import { useSheets } from '../../../hooks/useSheets.js';
-import { phrasesBySection } from '../../../store/notes/wording.js';
 import { TARGET } from '../../../styles/theme.js';
 import { useDraftState } from '../useDraft.js';
 import PhrasesSheet from './PhrasesSheet.jsx';
@@ -29,10 +27,9 @@ function PhraseChip({ session, sectionKey: key, phrase }) {
   );
 }
 
-/** A section's one-tap phrases. A second tap takes one out again. */
-export default function PhraseStrip({ session, section }) {
+/** A section's one-tap phrases, from the `query` of all. A second tap takes one out again. */
+export default function PhraseStrip({ query, session, section }) {
   const sheets = useSheets();
-  const query = useQuery(phrasesBySection);
   return (
     <Loaded query={query} count={1} height={TARGET}>
       {({ [section.key]: phrases }) => (

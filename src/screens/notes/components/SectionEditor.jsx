@@ -19,6 +19,7 @@ export default function SectionEditor({
   ref,
   session,
   section,
+  phrases,
   refused,
   copiable,
   above,
@@ -56,7 +57,7 @@ export default function SectionEditor({
       )}
       {above}
       <SectionText {...{ session, section, missing }} />
-      <PhraseStrip {...{ session, section }} />
+      <PhraseStrip query={phrases} {...{ session, section }} />
       {below}
     </Card>
   );
