@@ -25,6 +25,12 @@ function NowLine({ day, scale }) {
   );
 }
 
+const Rules = memo(({ rules, scale }) =>
+  rules.map(minute => (
+    <View key={minute} style={[styles.rule, { top: minute * scale }]} />
+  )),
+);
+
 /** One day from layOutDay, at `scale` points a minute, with a line at each of `rules`. */
 function DayColumn({ column, rules, scale, narrow, loaded }) {
   const { day, work, visits, timeOff, slots } = column;
@@ -45,9 +51,7 @@ function DayColumn({ column, rules, scale, narrow, loaded }) {
   return (
     <View style={styles.column}>
       {work && <View style={[place(work), styles.work]} />}
-      {rules.map(minute => (
-        <View key={minute} style={[styles.rule, { top: minute * scale }]} />
-      ))}
+      <Rules rules={rules} scale={scale} />
       {timeOff.map(block => (
         <TimeOffBlock
           key={block.item.id}

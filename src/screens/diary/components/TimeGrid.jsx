@@ -4,7 +4,7 @@ import {
   DAY_MINUTES,
   minuteClock,
 } from '@footround/domain/diary/grid';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -33,6 +33,21 @@ function openingMinute(columns) {
     blocks.some(block => block.to > now);
   return Math.max(first, underWay ? now - 30 : 0) - LEAD_MINUTES;
 }
+
+const Hours = memo(({ scale, narrow }) =>
+  HOURS.map(minute => (
+    <Text
+      key={minute}
+      variant="caption"
+      color="muted"
+      center
+      maxFontSizeMultiplier={1.2}
+      style={[styles.hour, { top: minute * scale }]}
+    >
+      {narrow ? minute / 60 : minuteClock(minute)}
+    </Text>
+  )),
+);
 
 /** The hours of the day down the side, and a column for each laid-out day. */
 export default function TimeGrid({ view, columns, loaded }) {
@@ -65,18 +80,7 @@ export default function TimeGrid({ view, columns, loaded }) {
     >
       <View style={[styles.grid, { height: DAY_MINUTES * scale }]}>
         <View aria-hidden style={[styles.hours, { width: view.hoursWidth }]}>
-          {HOURS.map(minute => (
-            <Text
-              key={minute}
-              variant="caption"
-              color="muted"
-              center
-              maxFontSizeMultiplier={1.2}
-              style={[styles.hour, { top: minute * scale }]}
-            >
-              {view.isWeek ? minute / 60 : minuteClock(minute)}
-            </Text>
-          ))}
+          <Hours scale={scale} narrow={view.isWeek} />
         </View>
         {columns.map((column, index) => (
           <DayColumn
