@@ -1,30 +1,10 @@
-import { startCardGateway } from '../test/cardGateway/startCardGateway.js';
 import { billingPractice } from '../test/server/billingScene.js';
 import { axeViolations } from './support/axe.js';
-import { test as base, expect } from './support/fixtures.js';
+import { expect } from './support/fixtures.js';
+import { screenOf } from './support/screen.js';
+import { test } from './support/withGateway.js';
 
 const SMALL_PHONE = { width: 320, height: 568 };
-
-const test = base.extend({
-  gateway: [
-    // Playwright needs the pattern, to see that this uses no other fixture.
-    // eslint-disable-next-line no-empty-pattern
-    async ({}, provide) => {
-      const gateway = await startCardGateway();
-      await provide(gateway);
-      await gateway.close();
-    },
-    { scope: 'worker' },
-  ],
-  serverSettings: [
-    ({ gateway }, provide) => provide({ CARD_GATEWAY_URL: gateway.url }),
-    { scope: 'worker' },
-  ],
-});
-
-const press = (page, name) => page.getByRole('button', { name }).click();
-const shown = (page, text) =>
-  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 
 test('a payer is declined, then pays by card; the app shows Paid and refunds it', async ({
   browser,
@@ -36,48 +16,52 @@ test('a payer is declined, then pays by card; the app shows Paid and refunds it'
   const invoice = await practice.issue();
   const merchant = gateway.addMerchant();
   const phone = await openPhone({ account: practice.phone });
-  const app = phone.page;
+  const app = screenOf(phone.page);
 
   await phone.go('CardPayments');
-  await press(app, 'Connect account');
-  await app.getByLabel('API key').fill('mistyped');
-  await app.getByLabel('Webhook key').fill(merchant.webhookKey);
-  await press(app, 'Check and connect');
-  await shown(app, 'doesn’t accept the API key');
-  await app.getByLabel('API key').fill(merchant.apiKey);
-  await press(app, 'Check and connect');
-  await shown(app, 'Cards are on');
-  merchant.webhookUrl = await app.getByText('/card-webhooks/').textContent();
+  await app.tap('Connect account');
+  await phone.page.getByLabel('API key').fill('mistyped');
+  await phone.page.getByLabel('Webhook key').fill(merchant.webhookKey);
+  await app.tap('Check and connect');
+  await app.sees('doesn’t accept the API key');
+  await phone.page.getByLabel('API key').fill(merchant.apiKey);
+  await app.tap('Check and connect');
+  await app.sees('Cards are on');
+  merchant.webhookUrl = await phone.page
+    .getByText('/card-webhooks/')
+    .textContent();
 
   await phone.go('Invoice', { invoiceId: invoice.id });
-  await press(app, 'Show QR code');
+  await app.tap(/^Show QR code/);
 
-  const payer = await browser.newPage({
+  const payerPage = await browser.newPage({
     viewport: SMALL_PHONE,
+    hasTouch: true,
     javaScriptEnabled: false,
   });
-  await payer.goto(invoice.url);
-  await press(payer, 'Pay by card');
-  await press(payer, 'Decline the card');
-  await expect(payer.getByRole('alert')).toContainText('declined');
-  await press(payer, 'Pay by card');
-  await shown(payer, '£55.00');
-  await press(payer, 'Approve the card');
-  await shown(payer, 'Paid in full. Thank you.');
-  await payer.close();
+  const payer = screenOf(payerPage);
+  await payerPage.goto(invoice.url);
+  await payer.tap(/^Pay by card/);
+  await payer.tap('Decline the card');
+  await expect(payer.find('alert')).toContainText('declined');
+  await payer.tap(/^Pay by card/);
+  await payer.sees('£55.00');
+  await payer.tap('Approve the card');
+  await payer.sees('Paid in full. Thank you.');
+  await payerPage.close();
 
-  await shown(app, 'FH-0001 is paid');
-  await press(app, 'Done');
-  await shown(app, /^Paid$/);
+  await app.sees('FH-0001 is paid');
+  await app.tap('Done');
+  await app.sees(/^Paid$/);
   expect(await invoice.payments()).toMatchObject([
     { method: 'card', amountMinor: 5500 },
   ]);
 
-  await press(app, 'Refund to card');
-  await app.getByLabel('Amount').fill('20');
-  await app.getByText('Goodwill').click();
-  await press(app, 'Refund £20');
-  await shown(app, '£35.00 paid of £55.00');
+  await app.tap(/^Refund to card/);
+  await phone.page.getByLabel('Amount').fill('20');
+  await phone.page.getByText('Goodwill').click();
+  await app.tap(/^Refund £20/);
+  await app.sees('£35.00 paid of £55.00');
   expect([...merchant.refunds.values()]).toMatchObject([{ amount: 2000 }]);
 });
 
@@ -118,9 +102,7 @@ test('in every state the payer’s page passes axe, fits a small phone and loads
   payer.on('request', request => requested.push(request.url()));
   for (const [url, name] of pages) {
     await payer.goto(url);
-    await expect(
-      payer.getByRole('heading', { name, exact: true }),
-    ).toBeVisible();
+    await screenOf(payer).isOn(name);
     await expect(payer.locator('body')).toHaveCSS('font-size', '20px');
     await expect(payer.locator('html')).toHaveJSProperty(
       'scrollWidth',

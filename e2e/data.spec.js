@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures.js';
+import { screenOf } from './support/screen.js';
 
 const FILE =
   'Name;DOB;Address;Postcode\nSiân O’Neill;5/7/48;4 Mill Lane;SY8 1AA';
@@ -8,7 +9,7 @@ test('patients come in from a file and go out again, even while deletion is aske
   page,
   stack,
 }) => {
-  const tap = name => page.getByRole('button', { name, exact: true }).click();
+  const { tap, sees } = screenOf(page);
   const { email } = phone.account;
 
   await phone.go('ImportPatients');
@@ -20,7 +21,7 @@ test('patients come in from a file and go out again, even while deletion is aske
     buffer: Buffer.from(FILE),
   };
   await (await choosing).setFiles(file);
-  await expect(page.getByText('1 patient ready to add')).toBeVisible();
+  await sees('1 patient ready to add');
   expect(await phone.axe()).toEqual([]);
   await tap('Add 1 patient');
   await tap('See patients');
@@ -28,7 +29,7 @@ test('patients come in from a file and go out again, even while deletion is aske
   await phone.go('DeleteAccount');
   await tap('Request deletion');
   await tap('Delete my account');
-  await expect(page.getByText(/^Deletion requested\./)).toBeVisible();
+  await sees(/^Deletion requested\./);
   await page.getByLabel('E-mail address').fill(email);
   await tap('Sign in');
   await expect(page.getByLabel('Sign-in code')).toBeFocused();

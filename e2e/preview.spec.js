@@ -1,9 +1,6 @@
 // The parts of a phone that the preview supplies, on which other tests rely.
 import { expect, test } from './support/fixtures.js';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const heading = (page, name) =>
-  page.getByRole('heading', { name, exact: true });
+import { screenOf } from './support/screen.js';
 
 test('work done offline survives a reload, and then reaches a second phone', async ({
   phone,
@@ -54,9 +51,9 @@ for (const [platform, confirm] of [
   test(`a date can be picked as on ${platform}`, async ({ openPhone }) => {
     const { page, go } = await openPhone({ platform });
     await go('Diary');
-    await button(page, 'Go to a date').click();
+    await screenOf(page).tap('Go to a date');
     await page.getByLabel('Pick a date').fill('2027-04-20');
-    await button(page, confirm).click();
+    await screenOf(page).tap(confirm);
 
     await expect(
       page.getByRole('tab', { name: '20 April', selected: true }),
@@ -69,15 +66,15 @@ test('Escape closes the top sheet or screen, as Android’s back button does', a
   page,
 }) => {
   await phone.go('Diary');
-  await button(page, 'Go to a date').click();
+  await screenOf(page).tap('Go to a date');
   await expect(page.getByLabel('Pick a date')).toBeVisible();
   await page.keyboard.press('Escape');
   await expect(page.getByLabel('Pick a date')).toBeHidden();
 
-  await button(page, 'Settings').click();
-  await expect(heading(page, 'Diary')).toBeHidden();
+  await screenOf(page).tap('Settings');
+  await expect(screenOf(page).find('heading', 'Diary')).toBeHidden();
   await page.keyboard.press('Escape');
-  await expect(heading(page, 'Diary')).toBeVisible();
+  await expect(screenOf(page).find('heading', 'Diary')).toBeVisible();
 });
 
 test('the switches enlarge the text and leave room for a notch', async ({
@@ -86,7 +83,7 @@ test('the switches enlarge the text and leave room for a notch', async ({
   async function titleBox(switches) {
     const { page, go } = await openPhone(switches);
     await go('Diary');
-    return heading(page, 'Diary').boundingBox();
+    return screenOf(page).find('heading', 'Diary').boundingBox();
   }
   const plain = await titleBox();
   const switched = await titleBox({ fontScale: 2, notch: true });
@@ -101,7 +98,7 @@ test('a link to another app is recorded and not followed', async ({
   const { page, account, go, opened } = await openPhone({ practice: 'month' });
   const [{ id }] = await account.all('patient');
   await go('Patient', { patientId: id });
-  await button(page, 'Open in maps').click();
+  await screenOf(page).tap('Open in maps');
 
   await expect.poll(opened).toEqual([{ url: expect.stringMatching(/^maps:/) }]);
   expect(page.context().pages()).toHaveLength(1);
@@ -109,9 +106,9 @@ test('a link to another app is recorded and not followed', async ({
 
 test('axe reports a control with no label', async ({ phone, page }) => {
   await phone.go('Diary');
-  await button(page, 'Go to a date').evaluate(control =>
-    control.removeAttribute('aria-label'),
-  );
+  await screenOf(page)
+    .find('button', 'Go to a date')
+    .evaluate(control => control.removeAttribute('aria-label'));
 
   expect(await phone.axe()).toEqual([expect.stringMatching(/^button-name/)]);
 });

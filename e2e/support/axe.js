@@ -4,7 +4,11 @@ const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** One line for each place where the page breaks WCAG 2.2 AA. */
 export async function axeViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
+  // Loading axe takes longer than running it, so a page gets it only once.
+  const loaded = await page.evaluate(() => 'axe' in window);
+  const axeSource = loaded ? ';' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
+    .options({ resultTypes: ['violations'] })
     .withTags(WCAG_AA)
     // A phone's own scroll views take focus; only the browser's do not.
     .disableRules('scrollable-region-focusable')

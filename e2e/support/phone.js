@@ -39,7 +39,9 @@ function controlsOf({ context, page, errors }, { server }) {
     page.waitForFunction(() => {
       const { runtime, navigation } = window.footround;
       const { status, practice } = runtime?.state.getState().session ?? {};
-      return practice ? navigation?.isReady() : status && status !== 'starting';
+      return practice && !practice.deletionRequestedAt
+        ? navigation?.isReady()
+        : status && status !== 'starting';
     });
 
   async function sync() {

@@ -8,6 +8,7 @@ export function screenOf(page) {
   const tap = (name, role = 'button') => find(role, name).tap();
 
   return {
+    find,
     field,
     tap,
     async fill(values) {
