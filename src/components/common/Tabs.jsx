@@ -3,6 +3,11 @@ import { BAR_TEXT_SCALE, colors, radius, space } from '../../styles/theme.js';
 import Tappable from './Tappable.jsx';
 import Text from './Text.jsx';
 
+const LONG_LABEL = 10;
+
+const cellFor = ({ label }) =>
+  label.length > LONG_LABEL ? styles.longCell : styles.cell;
+
 /** Segments for `options` (`{ value, label }`), up to three a row, so that none is hidden. */
 export default function Tabs({ options, value, onChange, style }) {
   return (
@@ -18,7 +23,7 @@ export default function Tabs({ options, value, onChange, style }) {
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              options.length > 3 && styles.overAQuarter,
+              options.length > 3 && cellFor(option),
               selected && styles.selected,
             ]}
           >
@@ -52,6 +57,8 @@ const styles = StyleSheet.create({
     borderWidth: 4,
     borderColor: colors.border,
   },
-  overAQuarter: { minWidth: '26%' },
+  // Cells line up in thirds, and give way to a long label beside them.
+  cell: { flexBasis: '27%', paddingHorizontal: 0 },
+  longCell: { flexGrow: 0.5, paddingHorizontal: 0 },
   selected: { backgroundColor: colors.card },
 });

@@ -82,7 +82,7 @@ function AlertPanel({ patient }) {
   );
   return (
     <View style={[styles.panel, { backgroundColor: tint }]}>
-      <Row gap="sm" style={styles.heading}>
+      <Row gap="sm" style={[styles.heading, cramped && styles.lowered]}>
         <Icon name={alerts.length ? 'alert' : quietIcon} color={ink} />
         <Text role="heading" variant="strong" color={ink} style={layout.fill}>
           Medical alerts
@@ -127,6 +127,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   heading: { minHeight: TARGET },
+  lowered: { marginTop: space.sm },
   lines: { paddingRight: space.md },
   risk: { marginTop: space.xs, backgroundColor: colors.card },
 });

@@ -1,8 +1,35 @@
 import { REPEAT_LIMITS } from '@footround/domain/diary/repeats';
 import { recallWeeksOf } from '@footround/domain/patients/likely';
+import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { countOf } from '../../../utils/words.js';
-import { FormField, Stepper, SwitchRow } from '../../common/index.js';
+import {
+  Column,
+  FormField,
+  Stepper,
+  SwitchRow,
+  useReveal,
+} from '../../common/index.js';
+
+// Only once: it is laid out again whenever a field above it grows.
+function ScrolledIntoSight({ children }) {
+  const frame = useRef(null);
+  const shown = useRef(false);
+  const { reveal } = useReveal();
+
+  function showOnce() {
+    if (!shown.current) {
+      shown.current = true;
+      reveal(frame.current);
+    }
+  }
+
+  return (
+    <Column ref={frame} onLayout={showOnce}>
+      {children}
+    </Column>
+  );
+}
 
 /** Turning Repeat on starts from the `patient`'s own recall interval. */
 export default function RepeatFields({ form, patient }) {
@@ -19,7 +46,7 @@ export default function RepeatFields({ form, patient }) {
         onChange={() => patient && setValue('weeks', recallWeeksOf(patient))}
       />
       {repeats && (
-        <>
+        <ScrolledIntoSight>
           <FormField
             control={control}
             name="weeks"
@@ -38,7 +65,7 @@ export default function RepeatFields({ form, patient }) {
             {...REPEAT_LIMITS.count}
             format={count => `${countOf(count, 'visit')} in all`}
           />
-        </>
+        </ScrolledIntoSight>
       )}
     </>
   );
