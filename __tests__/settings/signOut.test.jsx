@@ -55,6 +55,16 @@ test('with no signal it says what would be lost, and staying loses nothing', asy
   await expectClearedPhone(app);
 });
 
+test('a restored server that ended the sign-in is noticed before the phone is cleared', async () => {
+  const app = await withUnsentPatient();
+  await app.sync();
+  app.backend.endSessions();
+  await signOut();
+  expect(await screen.findByText(/^Your sign-in has ended/)).toBeVisible();
+  expect(screen.getByText(/^That was not done/)).toBeVisible();
+  expect(app.device.database.files.size).toBe(1);
+});
+
 test('an autosaved draft that cannot be queued counts as unsent work', async () => {
   const app = await withUnsentPatient();
   const { drafts } = app.runtime;

@@ -15,9 +15,14 @@ export async function sendUnsentWork(runtime) {
   const { store, drafts } = runtime;
   // A draft that cannot be queued stays where it is, and is counted below.
   await queueLeftoverDrafts({ store, drafts }).catch(() => {});
-  // With nothing to send there is no need to wait for a download.
-  if ((await unsentWork({ store, drafts })).length) {
+  // An empty queue is no proof: only a sync shows that the server was restored,
+  // and has lost what it once took. A first download is not worth waiting for.
+  const downloaded = store.sync.state().lastSyncedAt;
+  if (downloaded || (await unsentWork({ store, drafts })).length) {
     await runtime.syncNow();
+  }
+  if (runtime.store !== store) {
+    throw new Error('That was not done. Sign in, then try again.');
   }
   return unsentWork({ store, drafts });
 }
