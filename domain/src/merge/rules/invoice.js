@@ -6,9 +6,17 @@ import { RuleError } from '../../RuleError.js';
 
 const invalid = message => new RuleError('invalid', message);
 
+// A write that gives no rate says by its `vatMinor` whether VAT applies.
+function rateOf(invoice, sent, practice) {
+  if (typeof sent.vatMinor !== 'number') {
+    return invoice.vatRate;
+  }
+  const implied = sent.vatMinor ? invoice.vatRate || practice?.vatRate : 0;
+  return sent.vatRate ?? implied;
+}
+
 function withCheckedTotals(invoice, sent, practice) {
-  const vatRate = invoice.vatRate ?? (sent.vatMinor ? practice?.vatRate : 0);
-  const rated = { ...invoice, vatRate: vatRate ?? 0 };
+  const rated = { ...invoice, vatRate: rateOf(invoice, sent, practice) ?? 0 };
   const problem = totalsProblem(rated);
   if (problem) {
     throw invalid(`${problem.field}: ${problem.message}`);

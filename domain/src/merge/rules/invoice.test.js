@@ -77,6 +77,23 @@ describe('an invoice', () => {
     );
   });
 
+  test.each([
+    [0, 1100, 0.2],
+    [1100, 0, 0],
+  ])(
+    'sent with no rate can go from %ip of VAT to %ip',
+    async (before, vatMinor, vatRate) => {
+      const draft = bill({ status: 'draft', vatMinor: before });
+      await scene.a.save('invoice', draft, 0);
+      const totals = { vatMinor, totalMinor: 5500 + vatMinor };
+      expect(await issue({ id: draft.id, ...totals })).toMatchObject({
+        ...totals,
+        status: 'issued',
+        vatRate,
+      });
+    },
+  );
+
   test('is frozen at issue, and only moves on to void', async () => {
     const { a, patient, data } = scene;
     const invoice = await issue({ issuedAt: '2027-06-16' });
