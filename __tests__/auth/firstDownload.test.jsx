@@ -55,9 +55,12 @@ test('a new phone opens Today while history still arrives behind a progress bar'
   expect(bar).toHaveAccessibilityValue({ now: 25 });
   expect(todayTab()).toBeVisible();
   expect(await app.all('patient')).toHaveLength(1);
+  await screen.findByText('Your history is still arriving');
+  expect(screen.queryByText('See who is due back')).toBeNull();
 
   await act(async () => backend.release());
   await waitFor(() => expect(bar).not.toBeOnTheScreen());
+  expect(await screen.findByText('See who is due back')).toBeVisible();
 });
 
 test('a download that fails shows neither Setup nor an empty practice', async () => {

@@ -40,6 +40,9 @@ function Line({ line, today }) {
 /** Shows the result of useToDo. */
 export default function ToDoList({ toDo, today }) {
   const navigation = useNavigation();
+  // Until their latest visits arrive, patients seem to be long overdue.
+  const offersDueBack =
+    !toDo.partial && toDo.data?.lines.every(line => line.task !== 'dueBack');
   return (
     <Column gap="sm" role="group" aria-label="To do">
       <SectionTitle title="To do" />
@@ -80,7 +83,7 @@ export default function ToDoList({ toDo, today }) {
           </ListGroup>
         )}
       </Loaded>
-      {toDo.data?.lines.every(line => line.task !== 'dueBack') && (
+      {offersDueBack && (
         <Button
           variant="quiet"
           compact
