@@ -16,6 +16,11 @@ const KNOWN = new Map([
 const NEXT_ALERT =
   /\n|[;,](?= ?(?:diabetes|diabetic|anticoagulants?|allergy|allergies|circulation(?: issues)?)(?:[:;,]|$))/im;
 
+// "No known allergies" says that there are none, and "No latex" does not.
+const NONE_KNOWN = /^(no|none|nil)( known)?( (drug )?allergies| alerts)?\.?$/i;
+
+const saysNone = text => NO.test(text) || NONE_KNOWN.test(text);
+
 const oneLine = text => text.split(/[\r\n]+/).join(' ');
 
 /** A line for each alert: "Diabetes", "Allergies: latex". */
@@ -38,10 +43,10 @@ function alertsOnLine(line) {
 export function readAlerts(cells) {
   const listed = (cells.alerts ?? '').split(NEXT_ALERT).flatMap(alertsOnLine);
   const single = [...ALERT_LABELS.keys()]
-    .filter(alert => cells[alert] && !NO.test(cells[alert]))
+    .filter(alert => cells[alert] && !saysNone(cells[alert]))
     .map(alert => [alert, YES.test(cells[alert]) ? '' : cells[alert]]);
   const found = [...listed, ...single].filter(
-    ([alert]) => alert && !NO.test(alert),
+    ([alert]) => alert && !saysNone(alert),
   );
   return {
     alerts: [...new Set(found.map(([alert]) => alert))],

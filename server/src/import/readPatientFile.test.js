@@ -156,6 +156,16 @@ test('alerts are read from a list, or from a column each', () => {
   });
 });
 
+test.each([
+  ['Allergies', 'No known allergies', []],
+  ['Allergies', 'Nil known.', []],
+  ['Alerts', 'Diabetes; no allergies', ['diabetes']],
+  ['Allergies', 'No latex', ['allergies']],
+  ['Allergies', 'None but iodine', ['allergies']],
+])('%s of "%s" gives the alerts %j', (heading, cell, alerts) => {
+  expect(withColumns(heading, cell).patient.alerts).toEqual(alerts);
+});
+
 test('someone who is in the file twice is good only once', () => {
   const { rows } = read(FILE + ROW.replace('Siân,O’Neill', "SIAN,O'Neill"));
   expect(rows.map(row => row.problems)).toEqual([
