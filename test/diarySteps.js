@@ -20,7 +20,7 @@ export async function chooseStart(day, clock) {
   await pickDate('Time', dateAt(day, clock));
 }
 
-export async function goToDate(day) {
+async function goToDate(day) {
   await press('Go to a date');
   const [picker] = screen.UNSAFE_getAllByProps({
     mode: 'date',

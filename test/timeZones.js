@@ -1,6 +1,6 @@
 import { runInThisContext } from 'node:vm';
 
-export const ZONES = ['Europe/London', 'UTC', 'America/Los_Angeles'];
+const ZONES = ['Europe/London', 'UTC', 'America/Los_Angeles'];
 
 // Jest hands each test a copy of process.env, and only the real TZ moves Date.
 const { env } = runInThisContext('process');

@@ -1,5 +1,7 @@
 // Calendar days are `YYYY-MM-DD` strings: they compare as text and no time zone
 // moves them. These run inside loops over records, where moment is too slow.
+import { twoDigits } from './words.js';
+
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
@@ -12,8 +14,6 @@ export function localDay(time) {
   const date = new Date(time);
   return utcDay(date.getTime() - date.getTimezoneOffset() * MINUTE_MS);
 }
-
-const twoDigits = number => String(number).padStart(2, '0');
 
 /** What the clock reads at a time where this code runs, such as "09:30". */
 export function localClock(time) {

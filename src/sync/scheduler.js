@@ -1,4 +1,4 @@
-export const SYNC_TIMING = {
+const SYNC_TIMING = {
   afterWriteMs: 300,
   whileOpenMs: 30_000,
   retriesMs: [2000, 4000, 8000, 16_000, 32_000],

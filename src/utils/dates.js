@@ -7,8 +7,6 @@ import {
   localDay,
 } from '@footround/domain/days';
 
-export { dateAt };
-
 export const WEEKDAYS =
   'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
 export const MONTHS =

@@ -1,5 +1,6 @@
 // A day as the diary draws it. Places are minutes on the clock's face, not time
 // since midnight, so 10:00 is in the 10:00 row on the day that the clocks change.
+import { twoDigits } from '../words.js';
 import { daySpan, overlap, timeOffSpan, visitSpan } from './times.js';
 import { workingSpan } from './warnings.js';
 
@@ -15,9 +16,7 @@ export function clockMinute(time) {
 
 /** "09:30" for 570. */
 export const minuteClock = minute =>
-  [Math.floor(minute / 60), minute % 60]
-    .map(part => String(part).padStart(2, '0'))
-    .join(':');
+  [Math.floor(minute / 60), minute % 60].map(twoDigits).join(':');
 
 function placed(items, spanOf, day) {
   const whole = daySpan(day);

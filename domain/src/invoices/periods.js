@@ -1,6 +1,7 @@
 // Takings are totalled over a `span`: a day ("2027-03-16"), a month ("2027-03")
 // or a UK tax year ("2026", which runs from 6 April 2026 to 5 April 2027).
 import { addDays } from '../days.js';
+import { twoDigits } from '../words.js';
 
 const taxYearOf = day =>
   String(Number(day.slice(0, 4)) - (day.slice(5) < '04-06' ? 1 : 0));
@@ -8,7 +9,7 @@ const taxYearOf = day =>
 function addMonths(month, count) {
   const index = Number(month.slice(0, 4)) * 12 + Number(month.slice(5)) - 1;
   const moved = index + count;
-  return `${Math.floor(moved / 12)}-${String((moved % 12) + 1).padStart(2, '0')}`;
+  return `${Math.floor(moved / 12)}-${twoDigits((moved % 12) + 1)}`;
 }
 
 const SPANS = {

@@ -75,6 +75,7 @@ describe('recipients', () => {
   test.each([
     ['Ann Price (daughter)', 'Ann'],
     ['Mrs Price, neighbour', 'Mrs Price'],
+    ['Prof. Price', 'Prof. Price'],
     ['Drew Price', 'Drew'],
   ])('a message to %s names them and the patient', (carerName, greeting) => {
     const patient = aTextablePatient({ carerName, carerGetsMessages: true });

@@ -1,13 +1,12 @@
 import { otherPayerOf } from '../invoices/drafting.js';
 import { isMobile, tidyPhone } from '../patients/phones.js';
 import { fullName } from '../records/patient.js';
-
-const TITLE = /^(mr|mrs|ms|miss|mx|dr|rev)\b/i;
+import { isTitle } from '../words.js';
 
 // "Ann Price (daughter)" is greeted as Ann, and "Mrs Price" as that.
 export function greetingOf(name) {
   const plain = name.split(/[,(]/)[0].trim() || name;
-  return TITLE.test(plain) ? plain : plain.split(/\s+/)[0];
+  return isTitle(plain.split(/[\s.]/)[0]) ? plain : plain.split(/\s+/)[0];
 }
 
 const recipient = ({ phone, email, ...person }) => ({

@@ -1,11 +1,12 @@
-const TITLE = /^(mr|mrs|ms|miss|mx|master|dr|rev|revd|prof|sir|dame|lady)\.?$/i;
+import { isTitle } from '../words.js';
+
 const SUFFIX = /^(jr|jnr|sr|snr|[omc]be)\.?$/i;
 const PARTICLE =
   /^(van|von|de|del|della|di|da|du|dos|la|le|ap|ni|ní|ó|st\.?)$/i;
 
 function wordsOf(text) {
   const words = text.split(/[\s,]+/).filter(Boolean);
-  return TITLE.test(words[0]) ? words.slice(1) : words;
+  return isTitle(words[0]) ? words.slice(1) : words;
 }
 
 export const namesTwoPeople = name => /\s(&|\+|and)\s/i.test(name);

@@ -1,6 +1,7 @@
 import moment from 'moment';
 import { day as realDay } from '../fields.js';
 import { birthDateProblem } from '../records/patient.js';
+import { twoDigits } from '../words.js';
 
 const MONTHS = moment.months().map(name => name.toLowerCase());
 const CLOCK_TIME = /[t ]\d\d?:\d\d.*$/;
@@ -32,8 +33,6 @@ const monthNumber = month =>
   /^[a-z]{3,}$/.test(month)
     ? MONTHS.findIndex(name => name.startsWith(month)) + 1 || null
     : month;
-
-const twoDigits = number => number.padStart(2, '0');
 
 /**
  * Reads a date of birth as people in the UK write it: 5/7/48, 05071948,

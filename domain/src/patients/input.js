@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import * as field from '../fields.js';
 import { LIMITS } from '../limits.js';
+import { capitalised } from '../words.js';
 import { readBirthDate } from './birthDate.js';
 import { tidyPhone } from './phones.js';
 
@@ -66,8 +67,6 @@ export function checkCarer(patient, context) {
     });
   }
 }
-
-const capitalised = word => word.charAt(0).toUpperCase() + word.slice(1);
 
 /** The fields that a search which found nobody can fill in for a new patient. */
 export function guessFields(searched) {

@@ -7,6 +7,7 @@ import { SECTIONS } from '../notes/sections.js';
 import { treatmentNamesOf } from '../notes/treatments.js';
 import { footInWords } from '../notes/words.js';
 import { describeRecommendation } from '../recommendations/wording.js';
+import { capitalised } from '../words.js';
 import { fullAddress } from './address.js';
 import { alertsAsked, alertsOf, describeAlert, footRiskOf } from './alerts.js';
 import { consentOf, earlierConsentsOf } from './consent.js';
@@ -17,8 +18,7 @@ const CHANNELS = { sms: 'Text', email: 'E-mail', other: 'Shared' };
 const joined = (parts, between = ', ') => parts.filter(Boolean).join(between);
 
 /** "in_progress" → "In progress" */
-const inWords = status =>
-  status[0].toUpperCase() + status.slice(1).replace('_', ' ');
+const inWords = status => capitalised(status.replace('_', ' '));
 
 const entry = (title, pairs) => ({
   title,

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import { RuleError } from '@footround/domain/RuleError';
+import pLimit from 'p-limit';
 
 const THREAD = new URL('./readingThread.js', import.meta.url);
 
@@ -15,14 +16,8 @@ async function read(workerData) {
   return json;
 }
 
-let lastTurn = Promise.resolve();
+const inTurn = pLimit(1);
 
 /** `readPatientFile` as JSON text, off the main thread and one file at a time. */
-export function readInThread(bytes, practice) {
-  const turn = lastTurn.then(() => read({ bytes, practice }));
-  lastTurn = turn.then(
-    () => {},
-    () => {},
-  );
-  return turn;
-}
+export const readInThread = (bytes, practice) =>
+  inTurn(read, { bytes, practice });

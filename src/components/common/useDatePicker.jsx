@@ -1,4 +1,4 @@
-import { localDay } from '@footround/domain/days';
+import { dateAt, localDay } from '@footround/domain/days';
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useSheets } from '../../hooks/useSheets.js';
 import { colors } from '../../styles/theme.js';
-import { dateAt, formatTime, toDate } from '../../utils/dates.js';
+import { formatTime, toDate } from '../../utils/dates.js';
 import Button from './Button.jsx';
 import Sheet from './Sheet.jsx';
 

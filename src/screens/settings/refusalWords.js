@@ -1,5 +1,6 @@
 import { formatMoney } from '@footround/domain/money';
 import { fullName } from '@footround/domain/records/patient';
+import { capitalised } from '@footround/domain/words';
 import { formatDateTime } from '../../utils/dates.js';
 import { recordName } from '../../utils/recordNames.js';
 import { dotted } from '../../utils/words.js';
@@ -22,8 +23,6 @@ const ROUTES = {
   payment: ({ invoiceId }) => ['Invoice', { invoiceId }],
   message: ({ patientId }) => ['Thread', { patientId }],
 };
-
-const capitalised = text => text.charAt(0).toUpperCase() + text.slice(1);
 
 // The server names a field as the API does: "lastName: …" reads "Last name: …".
 const inPlainWords = reason =>

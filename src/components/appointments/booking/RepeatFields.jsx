@@ -1,5 +1,7 @@
 import { REPEAT_LIMITS } from '@footround/domain/diary/repeats';
 import { recallWeeksOf } from '@footround/domain/patients/likely';
+import { frequencyWords } from '@footround/domain/recommendations/wording';
+import { capitalised } from '@footround/domain/words';
 import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { countOf } from '../../../utils/words.js';
@@ -53,9 +55,7 @@ export default function RepeatFields({ form, patient }) {
             as={Stepper}
             aria-label="weeks between visits"
             {...REPEAT_LIMITS.weeks}
-            format={weeks =>
-              weeks === 1 ? 'Every week' : `Every ${weeks} weeks`
-            }
+            format={weeks => capitalised(frequencyWords(weeks))}
           />
           <FormField
             control={control}

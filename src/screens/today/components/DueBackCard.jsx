@@ -1,6 +1,7 @@
 import { daysBetween } from '@footround/domain/days';
 import { patientObstacle } from '@footround/domain/messages/obstacles';
 import { fullName } from '@footround/domain/records/patient';
+import { frequencyWords } from '@footround/domain/recommendations/wording';
 import { StyleSheet, View } from 'react-native';
 import { useBooking } from '../../../components/appointments/useBooking.js';
 import { Button, Chip, Row } from '../../../components/common/index.js';
@@ -34,7 +35,7 @@ export default function DueBackCard({ item, today }) {
       detail={dotted(
         `Last seen ${formatDate(seenAt)}`,
         reason,
-        weeks === 1 ? 'every week' : `every ${weeks} weeks`,
+        frequencyWords(weeks),
       )}
     >
       <Row gap="xs" wrap>
