@@ -1,4 +1,4 @@
-import { addDays } from '../days.js';
+import moment from 'moment';
 import { fullName } from '../records/patient.js';
 
 const sellerOf = practice => ({
@@ -11,11 +11,14 @@ const sellerOf = practice => ({
   vatNumber: practice.vatRegistered ? practice.vatNumber : null,
 });
 
+const dueDate = (issuedAt, { paymentTermsDays }) =>
+  moment.utc(issuedAt).add(paymentTermsDays, 'days').format('YYYY-MM-DD');
+
 /** The dates, names and addresses that issuing freezes. Those given are kept. */
 export function frozenAtIssue(invoice, { practice, patient, issuedAt }) {
   return {
     issuedAt,
-    dueAt: invoice.dueAt ?? addDays(issuedAt, practice.paymentTermsDays),
+    dueAt: invoice.dueAt ?? dueDate(issuedAt, practice),
     currency: invoice.currency ?? practice.currency,
     seller: invoice.seller ?? sellerOf(practice),
     patientName: invoice.patientName ?? fullName(patient),

@@ -2,6 +2,7 @@ import moment from 'moment';
 import { localClock, MINUTE_MS } from '../days.js';
 import * as field from '../fields.js';
 import { balanceOf } from '../invoices/balance.js';
+import { longDate } from '../invoices/statement.js';
 import { LIMITS } from '../limits.js';
 import { formatMoney } from '../money.js';
 import { formatPhone } from '../patients/phones.js';
@@ -41,8 +42,7 @@ const OF_RECORD = {
     'amount due': amount(balanceOf),
     'amount paid': amount(invoice => invoice.paidMinor),
     total: amount(invoice => invoice.totalMinor),
-    'due date': ({ invoice: { dueAt } }) =>
-      dueAt && moment(dueAt).format('D MMMM YYYY'),
+    'due date': ({ invoice: { dueAt } }) => longDate(dueAt),
     'pay link': ({ invoice }) => invoice.paymentLinkUrl,
     'pdf link': ({ invoice }) => invoice.pdfUrl,
   },
