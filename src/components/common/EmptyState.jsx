@@ -34,7 +34,7 @@ export default function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, justifyContent: 'center' },
+  frame: { flexGrow: 1, justifyContent: 'center', padding: space.sm },
   roomy: { padding: space.xl },
   action: { minWidth: 152, maxWidth: '100%', marginTop: space.sm },
 });

@@ -71,7 +71,7 @@ export default function Sheet({
   });
 
   return (
-    <View style={[styles.scrim, { paddingTop: top + space.lg }]}>
+    <View style={[styles.scrim, { paddingTop: top + space.sm }]}>
       <Pressable
         aria-hidden
         tabIndex={-1}

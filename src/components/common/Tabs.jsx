@@ -57,8 +57,8 @@ const styles = StyleSheet.create({
     borderWidth: 4,
     borderColor: colors.border,
   },
-  // Cells line up in thirds, and give way to a long label beside them.
-  cell: { flexBasis: '27%', paddingHorizontal: 0 },
-  longCell: { flexGrow: 0.5, paddingHorizontal: 0 },
+  // Short labels take the spare width, which keeps the rows nearly in line.
+  cell: { flexGrow: 4, minWidth: '25.5%', paddingHorizontal: 0 },
+  longCell: { paddingHorizontal: 0 },
   selected: { backgroundColor: colors.card },
 });

@@ -2,7 +2,14 @@ import { useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastContext } from '../../hooks/useToast.js';
-import { layout, radius, shadows, space, tones } from '../../styles/theme.js';
+import {
+  BAR_TEXT_SCALE,
+  layout,
+  radius,
+  shadows,
+  space,
+  tones,
+} from '../../styles/theme.js';
 import IconBox from './IconBox.jsx';
 import Row from './Row.jsx';
 import Text from './Text.jsx';
@@ -54,7 +61,11 @@ export default function ToastHost({ children }) {
             round
             solid
           />
-          <Text variant="label" style={layout.fill}>
+          <Text
+            variant="label"
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            style={layout.fill}
+          >
             {toast.message}
           </Text>
         </Row>

@@ -72,7 +72,7 @@ export default function InvoicesScreen({ navigation, route }) {
         keyboardDismissMode="on-drag"
         contentContainerStyle={layout.list}
         ListHeaderComponent={
-          text ? null : (
+          text || query.error ? null : (
             <InvoiceOverview
               today={today}
               filter={filter}

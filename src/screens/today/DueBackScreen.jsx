@@ -54,7 +54,7 @@ export default function DueBackScreen() {
         />
       }
     >
-      <Loaded query={query}>
+      <Loaded query={query} height={160} style={layout.list}>
         {({ districts, more }) => (
           <SectionList
             sections={districts.map(sectionOf)}

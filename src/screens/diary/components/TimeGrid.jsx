@@ -65,8 +65,9 @@ export default function TimeGrid({ view, columns, loaded }) {
       animated: false,
     }),
   );
+  // At once, so that midnight never shows, and again when the visits are known.
   useEffect(() => {
-    if (measured && loaded) {
+    if (measured) {
       open();
     }
   }, [measured, loaded]);

@@ -8,6 +8,7 @@ import { Button, Chip, Row } from '../../../components/common/index.js';
 import MessageButton from '../../../components/messages/MessageButton.jsx';
 import ObstacleNotice from '../../../components/messages/ObstacleNotice.jsx';
 import CallButton from '../../../components/patients/CallButton.jsx';
+import { space } from '../../../styles/theme.js';
 import { formatDate, formatDay } from '../../../utils/dates.js';
 import { countOf, dotted } from '../../../utils/words.js';
 import TaskCard from './TaskCard.jsx';
@@ -62,7 +63,7 @@ export default function DueBackCard({ item, today }) {
           icon="calendar-plus"
           label="Book"
           aria-label={`Book ${name}`}
-          style={styles.grow}
+          style={styles.action}
           onPress={() =>
             openBooking({ patientId, reason: reason ?? undefined })
           }
@@ -71,15 +72,24 @@ export default function DueBackCard({ item, today }) {
           <MessageButton
             compact
             unexplained
+            style={styles.action}
             label="Message"
             aria-label={`Message ${name}`}
             about={{ patientId, template: 'dueBack' }}
           />
         </View>
-        <CallButton patient={patient} compact aria-label={`Call ${name}`} />
+        <CallButton
+          patient={patient}
+          compact
+          style={styles.action}
+          aria-label={`Call ${name}`}
+        />
       </Row>
     </TaskCard>
   );
 }
 
-const styles = StyleSheet.create({ grow: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  action: { flexGrow: 1, paddingHorizontal: space.xs },
+});
