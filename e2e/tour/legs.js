@@ -95,7 +95,7 @@ const syncing = {
   ),
   'First download, paused': syncIs({ ready: false }, 'Welcome back'),
   'First download': syncIs(
-    { phase: 'syncing', failure: null },
+    { ready: false, phase: 'syncing', failure: null },
     'Getting your practice',
   ),
 };
