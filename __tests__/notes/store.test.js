@@ -164,6 +164,7 @@ test('no read goes through all of the visits, notes or conflicts', async () => {
     await store.read(lostTexts, visit.id);
   });
   expect(plan).toMatch(/SEARCH appointments .*\(patientId=\? AND start<\?\)/);
+  expect(plan).toMatch(/notes_with_sensation/);
   expect(plan).not.toMatch(/SCAN (appointments|notes|conflicts)/);
 });
 
