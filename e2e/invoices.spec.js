@@ -1,13 +1,12 @@
 import { expect, test } from './support/fixtures.js';
+import { screenOf } from './support/screen.js';
 
 test.use({ phoneOptions: { practice: 'sample' } });
 
 const BETWEEN_TAPS_MS = 150;
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-
 async function doubleTap(page, name) {
-  const target = button(page, name);
+  const target = screenOf(page).find('button', name);
   await target.click({ trial: true });
   const { x, y, width, height } = await target.boundingBox();
   const tap = () => page.mouse.click(x + width / 2, y + height / 2);
@@ -24,7 +23,7 @@ test('a double tap on a sheet’s button does not reach Paid beneath it', async 
     ({ status, invoiceId }) => status === 'completed' && !invoiceId,
   );
   await phone.go('WrapUp', { appointmentId: visit.id });
-  await button(page, 'Recommend treatment').click();
+  await screenOf(page).tap('Recommend treatment');
   await page.getByLabel('Treatment', { exact: true }).fill('Wider shoes');
   await doubleTap(page, 'Save');
 

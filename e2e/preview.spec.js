@@ -13,7 +13,7 @@ test('work done offline survives a reload, and then reaches a second phone', asy
   ).toBeVisible();
   await phone.go('PracticeDetails');
   await page.getByLabel('Practice name').fill('Happy Heels');
-  await page.getByRole('button', { name: /^Save/ }).click();
+  await screenOf(page).tap(/^Save/);
   await expect(page.getByLabel('Practice name')).toBeHidden();
 
   // The page itself needs the network to reload, so only the server stays cut.

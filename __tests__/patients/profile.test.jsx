@@ -175,9 +175,9 @@ test('nothing of one patient’s notes shows under the next, even while they loa
   await press('Back');
   await press(/Tom Bevan/);
 
-  // Reads go in single file, so this one holds the notes back.
+  // Reads wait for a transaction, so this one holds the notes back.
   let release;
-  app.read(() => new Promise(resolve => (release = resolve)));
+  app.runtime.store.act(() => new Promise(resolve => (release = resolve)));
   fireEvent.press(screen.getByRole('tab', { name: 'Notes' }));
   expect(screen.queryByText(/Verruca|Corn/)).toBeNull();
   await settle();
