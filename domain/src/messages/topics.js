@@ -27,7 +27,9 @@ export function templatesForInvoice(invoice, today) {
     return ['invoice'];
   }
   // A free visit has no payment to give thanks for.
-  return invoice.status === 'paid' && invoice.paidMinor !== 0 ? ['receipt'] : [];
+  return invoice.status === 'paid' && invoice.paidMinor !== 0
+    ? ['receipt']
+    : [];
 }
 
 /** What there is to write to a patient about, as `{ label, about }`. */
