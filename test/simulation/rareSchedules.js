@@ -27,6 +27,15 @@ const STEPS = {
     sync(0),
     act(0, 'writeNote', 5),
   ],
+  'two locks overtake the same draft, either side of a restore': [
+    act(1, 'lockNote', 9),
+    act(0, 'lockNote', 5),
+    act(2, 'writeNote', 0),
+    sync(2),
+    sync(1),
+    restore,
+    sync(2),
+  ],
   'the server is restored again between an upload and its pull': [
     restore,
     sync(0),
@@ -38,5 +47,5 @@ const STEPS = {
 };
 
 export const rareSchedules = Object.values(STEPS).map(steps => [
-  { phoneCount: 2, steps },
+  { phoneCount: 3, steps },
 ]);

@@ -139,7 +139,13 @@ export function applyWrite(write, set, context, hooks) {
 
   // Saving the same values later is still the last write.
   if (changed || (accepted && standing.newer && !isImmutable(type, kept))) {
-    const updatedAt = stampAfter(stored, Date.parse(standing.stamp));
+    // "The stored stamp plus one" could name two versions, either side of a restore.
+    const overtakes =
+      accepted && write.origin && standing.stamp <= stored?.updatedAt;
+    const updatedAt = stampAfter(
+      stored,
+      overtakes ? context.now : Date.parse(standing.stamp),
+    );
     set.put({
       type,
       id,
