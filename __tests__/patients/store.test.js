@@ -4,6 +4,7 @@ import { likelyPatients } from '../../src/store/patients/likely.js';
 import {
   deletePatient,
   likelyDuplicates,
+  patientCount,
   savePatient,
 } from '../../src/store/patients/patients.js';
 import { searchPatients } from '../../src/store/patients/search.js';
@@ -12,6 +13,7 @@ import {
   anInvoice,
   aPatient,
   aPractice,
+  aWrite,
 } from '../../test/builders.js';
 import { queryPlan } from '../../test/queryPlan.js';
 import { sqliteDriver } from '../../test/standIns/sqliteDriver.js';
@@ -219,4 +221,23 @@ test('no query reads a whole table, and matches come ready sorted', async () => 
   }
   expect(await planOf(likelyPatients, '2027-02-16')).not.toMatch(wholeTable);
   expect(await planOf(likelyDuplicates, patient)).toMatch(/patients_by_birth/);
+});
+
+test('the count of patients follows edits, deletions, restores and purges', async () => {
+  const count = () => store.read(patientCount);
+  const [edited, deleted] = [await add(), await add()];
+  const purged = aWrite('patient', { ...edited, id: 'from-the-server' });
+  await store.sync.receivePage([purged]);
+  await store.act(savePatient, { id: edited.id, gpName: 'Dr Rao' });
+  expect(await count()).toBe(3);
+
+  await store.act(deletePatient, deleted.id);
+  expect(await count()).toBe(2);
+  await store.act(savePatient, { id: deleted.id, archived: false });
+  expect(await count()).toBe(3);
+
+  await store.sync.receivePage([
+    { type: 'patient', id: purged.id, deleted: true },
+  ]);
+  expect(await count()).toBe(2);
 });

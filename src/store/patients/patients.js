@@ -13,9 +13,7 @@ export const patientById = defineQuery(['patient'], (db, id) =>
 );
 
 export const patientCount = defineQuery(['patient'], async db => {
-  const [{ count }] = await db.rows(
-    'SELECT count(*) AS count FROM patients WHERE archived = 0',
-  );
+  const [{ count }] = await db.rows('SELECT count FROM patientCount');
   return count;
 });
 

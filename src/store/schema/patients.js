@@ -3,13 +3,15 @@ import { recordTable } from './recordTable.js';
 const termsOf = row =>
   `json_each('[' || replace(json_quote(${row}.search), ' ', '","') || ']')`;
 
-const ADD_TERMS = `INSERT INTO patientTerms
+const LIST_NEW = `INSERT INTO patientTerms
   SELECT DISTINCT value, new.search, new.id FROM ${termsOf('new')}
-  WHERE new.archived = 0;`;
+  WHERE new.archived = 0;
+  UPDATE patientCount SET count = count + 1 WHERE new.archived = 0;`;
 
-const DROP_TERMS = `DELETE FROM patientTerms
+const UNLIST_OLD = `DELETE FROM patientTerms
   WHERE term IN (SELECT value FROM ${termsOf('old')})
-    AND search = old.search AND patientId = old.id;`;
+    AND search = old.search AND patientId = old.id;
+  UPDATE patientCount SET count = count - 1 WHERE old.archived = 0;`;
 
 export default [
   recordTable('patients', ['dob', 'postcode', 'archived'], ['search TEXT']),
@@ -25,7 +27,9 @@ export default [
     patientId TEXT NOT NULL,
     PRIMARY KEY (term, search, patientId)
   ) WITHOUT ROWID`,
-  `CREATE TRIGGER patient_added AFTER INSERT ON patients BEGIN ${ADD_TERMS} END`,
-  `CREATE TRIGGER patient_changed AFTER UPDATE ON patients BEGIN ${DROP_TERMS} ${ADD_TERMS} END`,
-  `CREATE TRIGGER patient_erased AFTER DELETE ON patients BEGIN ${DROP_TERMS} END`,
+  'CREATE TABLE patientCount (count INTEGER NOT NULL)',
+  'INSERT INTO patientCount VALUES (0)',
+  `CREATE TRIGGER patient_added AFTER INSERT ON patients BEGIN ${LIST_NEW} END`,
+  `CREATE TRIGGER patient_changed AFTER UPDATE ON patients BEGIN ${UNLIST_OLD} ${LIST_NEW} END`,
+  `CREATE TRIGGER patient_erased AFTER DELETE ON patients BEGIN ${UNLIST_OLD} END`,
 ];
