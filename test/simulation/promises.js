@@ -124,3 +124,12 @@ export function assertNumbersStand(copy, witness) {
     );
   }
 }
+
+/** A sequence never falls, so a phone's stays ahead if a number it took went unused. */
+export function assertCopiesAgree(onPhone, onServer) {
+  const [practice] = onPhone.practitioner;
+  const [{ nextInvoiceSeq }] = onServer.practitioner;
+  assert(practice.nextInvoiceSeq >= nextInvoiceSeq, 'A sequence is behind');
+  const practitioner = [{ ...practice, nextInvoiceSeq }];
+  assert.deepEqual({ ...onPhone, practitioner }, onServer);
+}

@@ -36,6 +36,15 @@ const STEPS = {
     restore,
     sync(2),
   ],
+  'a note changes between the pages that bring a visit and its invoice': [
+    act(1, 'discardInvoice', 1),
+    act(1, 'deletePatient', 7),
+    act(1, 'editPractice', 2),
+    act(1, 'lockNote', 4),
+    sync(1),
+    sync(0, null, 'requestLost'),
+    act(0, 'addAddendum', 5),
+  ],
   'the server is restored again between an upload and its pull': [
     restore,
     sync(0),

@@ -6,24 +6,30 @@ import { stampAfter } from './standing.js';
 
 const STANDING = { paid: 0, issued: 0, draft: 1 };
 
-function deriveVisit(set, id) {
-  const note = set.data('note', id);
+function linkInvoice(set, visitId) {
   const [invoice] = set
-    .where('invoice', 'appointmentId', id)
+    .where('invoice', 'appointmentId', visitId)
     .filter(each => each.status !== 'void')
     .sort(
       (a, b) =>
         STANDING[a.status] - STANDING[b.status] || (a.id < b.id ? -1 : 1),
     );
-  set.amend('appointment', id, {
-    noteId: note ? id : null,
-    invoiceId: invoice?.id ?? null,
-    ...(note?.status === 'locked' && {
-      status: 'completed',
-      cancelReason: null,
-      start: note.visitAt ?? set.data('appointment', id).start,
-    }),
-  });
+  set.amend('appointment', visitId, { invoiceId: invoice?.id ?? null });
+}
+
+function followNote(set, { type, id }) {
+  const visit = set.data('appointment', id);
+  const note = set.data('note', id);
+  if (visit && (note || type === 'note')) {
+    set.amend('appointment', id, {
+      noteId: note ? id : null,
+      ...(note?.status === 'locked' && {
+        status: 'completed',
+        cancelReason: null,
+        start: note.visitAt ?? visit.start,
+      }),
+    });
+  }
 }
 
 export const CANCELLED_BY_DELETION = {
@@ -72,12 +78,12 @@ export function deriveFrom(set, writes) {
     const payments = set.where('payment', 'invoiceId', id);
     set.amend('invoice', id, settlement(set.data('invoice', id), payments));
   }
-  const visiting = [
-    ...among(writes, 'appointment', 'invoice'),
-    ...among(writes, 'note').map(({ id }) => ({ type: 'appointment', id })),
-  ];
-  for (const id of touched(set, visiting, 'appointment', 'appointmentId')) {
-    deriveVisit(set, id);
+  // Between two pages of a pull, a phone can hold a visit without its note or
+  // invoice. So only a write to one of those may undo the visit's link to it.
+  among(writes, 'appointment', 'note').forEach(write => followNote(set, write));
+  const invoices = among(writes, 'invoice');
+  for (const id of touched(set, invoices, 'appointment', 'appointmentId')) {
+    linkInvoice(set, id);
   }
 }
 
