@@ -10,6 +10,7 @@ export class WorkingSet {
   constructor(records) {
     this.byType = new Map(TYPE_NAMES.map(type => [type, new Map()]));
     this.originals = new Map();
+    this.resent = new Set();
     for (const record of records) {
       this.byType.get(record.type).set(record.id, record);
     }
@@ -52,11 +53,18 @@ export class WorkingSet {
     this.put({ ...record, data: { ...record.data, ...fields } });
   }
 
+  /** Has phones pull a record again, even if it has not changed. */
+  resend(type, id) {
+    this.put(this.record(type, id));
+    this.resent.add(`${type}/${id}`);
+  }
+
   /** What to store. One that is not `visible` changed only in its `meta`. */
   changes() {
     return [...this.originals.values()].flatMap(({ type, id, before }) => {
       const record = this.record(type, id);
       const visible =
+        this.resent.has(`${type}/${id}`) ||
         record.updatedAt !== before?.updatedAt ||
         !dequal(record.data, before.data);
       return visible || record.meta !== before.meta

@@ -72,6 +72,9 @@ const among = (writes, ...types) =>
 const touchedInvoices = (set, writes) =>
   touched(set, among(writes, 'invoice', 'payment'), 'invoice', 'invoiceId');
 
+const invoicedVisits = (set, writes) =>
+  touched(set, among(writes, 'invoice'), 'appointment', 'appointmentId');
+
 /** Brings up to date the balances and visits that these writes bear on. */
 export function deriveFrom(set, writes) {
   for (const id of touchedInvoices(set, writes)) {
@@ -81,10 +84,14 @@ export function deriveFrom(set, writes) {
   // Between two pages of a pull, a phone can hold a visit without its note or
   // invoice. So only a write to one of those may undo the visit's link to it.
   among(writes, 'appointment', 'note').forEach(write => followNote(set, write));
-  const invoices = among(writes, 'invoice');
-  for (const id of touched(set, invoices, 'appointment', 'appointmentId')) {
-    linkInvoice(set, id);
-  }
+  invoicedVisits(set, writes).forEach(id => linkInvoice(set, id));
+}
+
+/** A phone may have derived these from half a pull, so it gets the server's. */
+export function resendDerived(set, writes) {
+  const fromPhones = writes.filter(write => write.origin);
+  touchedInvoices(set, fromPhones).forEach(id => set.resend('invoice', id));
+  invoicedVisits(set, fromPhones).forEach(id => set.resend('appointment', id));
 }
 
 /**

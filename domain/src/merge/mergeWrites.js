@@ -2,7 +2,7 @@ import { toInstant } from '../days.js';
 import { TYPE_NAMES } from '../records/types.js';
 import { RuleError } from '../RuleError.js';
 import { applyWrite } from './applyWrite.js';
-import { deriveFrom, settleDeletions } from './derive.js';
+import { deriveFrom, resendDerived, settleDeletions } from './derive.js';
 import { reportDoubles } from './doubles.js';
 import { loadRelated } from './loadRelated.js';
 import { settleNumbers } from './numbering.js';
@@ -67,6 +67,7 @@ function mergeBatch(records, writes, context) {
     const taken = group.filter(write => !results.get(write).code);
     deriveFrom(set, taken);
     if (!context.onPhone) {
+      resendDerived(set, taken);
       settleDeletions(set, taken, context.now);
       reportDoubles(set, taken, (id, kind) =>
         addConflict(set, context, { type: 'invoice', id }, kind, {}),
