@@ -26,6 +26,8 @@ export async function migrate(connection) {
     await sql('PRAGMA synchronous = FULL');
     // In KB. The usual 2 MB cannot hold what one page of a download changes.
     await sql('PRAGMA cache_size = -16000');
+    // In pages. At the usual 1,000, a download would write each index page twice.
+    await sql('PRAGMA wal_autocheckpoint = 8000');
   });
   if (format < MIGRATIONS.length) {
     await connection.transaction(async sql => {
