@@ -1,9 +1,9 @@
-// A patient's alerts as the text of a cell, and back.
+// Serializes a patient's alerts to a spreadsheet cell, and parses them back.
 import { ALERT_LABELS, alertsOf } from '../patients/alerts.js';
 import { fold } from '../patients/search.js';
 import { NO, YES } from './cells.js';
 
-const KNOWN = new Map([
+const ALERTS_BY_LABEL = new Map([
   ...[...ALERT_LABELS].map(([alert, label]) => [fold(label), alert]),
   ['diabetic', 'diabetes'],
   ['anticoagulant', 'anticoagulants'],
@@ -12,44 +12,91 @@ const KNOWN = new Map([
   ['poorcirculation', 'circulation'],
 ]);
 
-// A new line, or a known alert that follows another's detail on the same one.
-const NEXT_ALERT =
-  /\n|[;,](?= ?(?:diabetes|diabetic|anticoagulants?|allergy|allergies|circulation(?: issues)?)(?:[:;,]|$))/im;
+// Inside a detail, a comma or semicolon is a separator only before a known label.
+const ALERT_SEPARATOR =
+  /[;,](?= ?(?:diabetes|diabetic|anticoagulants?|allergy|allergies|circulation(?: issues)?)(?:[:;,]|$))/i;
 
-// "No known allergies" says that there are none, and "No latex" does not.
+// `Label: "detail"`, with inner quotes doubled as in CSV.
+const QUOTED_LINE = /^([^:]*): ?"([^"]*(?:""[^"]*)*)"$/;
+
+// Matches "No known allergies", but not "No latex".
 const NONE_KNOWN = /^(no|none|nil)( known)?( (drug )?allergies| alerts)?\.?$/i;
 
-const saysNone = text => NO.test(text) || NONE_KNOWN.test(text);
+const isNegativeAnswer = text => NO.test(text) || NONE_KNOWN.test(text);
 
-const oneLine = text => text.split(/[\r\n]+/).join(' ');
+const removeLineBreaks = text => text.split(/[\r\n]+/).join(' ');
 
-/** A line for each alert: "Diabetes", "Allergies: latex". */
-export const writeAlerts = patient =>
-  alertsOf(patient)
-    .map(({ label, detail }) => oneLine(detail ? `${label}: ${detail}` : label))
-    .join('\n');
-
-// All that follows a colon is the detail of the alert just before it.
-function alertsOnLine(line) {
-  const [listed, ...detail] = line.split(':');
-  const labels = listed.split(/[;,]/).map(label => label.trim());
-  return labels.map((label, at) => [
-    KNOWN.get(fold(label)) ?? label,
-    at === labels.length - 1 ? detail.join(':').trim() : '',
-  ]);
+function formatDetail(detail) {
+  const text = removeLineBreaks(detail);
+  const needsQuotes = ALERT_SEPARATOR.test(text) || text.startsWith('"');
+  return needsQuotes ? `"${text.replace(/"/g, '""')}"` : text;
 }
 
-/** From the Alerts cell, and from cells such as Diabetes that hold just one. */
+function formatAlert({ label, detail }) {
+  const name = removeLineBreaks(label);
+  return detail ? `${name}: ${formatDetail(detail)}` : name;
+}
+
+/** Returns one line per alert of `patient`: "Diabetes", "Allergies: latex". */
+export const writeAlerts = patient =>
+  alertsOf(patient).map(formatAlert).join('\n');
+
+// `detail` belongs to the last label in `labelList`.
+function parseLabels(labelList, detail) {
+  const labels = labelList.split(/[;,]/).map(label => label.trim());
+  return labels.map((label, index) => ({
+    alert: ALERTS_BY_LABEL.get(fold(label)) ?? label,
+    detail: index === labels.length - 1 ? detail.trim() : '',
+  }));
+}
+
+function parseLine(line) {
+  const quotedMatch = QUOTED_LINE.exec(line);
+  if (quotedMatch) {
+    const [, labelList, detail] = quotedMatch;
+    return parseLabels(labelList, detail.replace(/""/g, '"'));
+  }
+  return line.split(ALERT_SEPARATOR).flatMap(segment => {
+    const [labelList, ...detailParts] = segment.split(':');
+    return parseLabels(labelList, detailParts.join(':'));
+  });
+}
+
+/** Parses the columns that hold a single alert, such as Diabetes. */
+const parseAlertColumns = cells =>
+  [...ALERT_LABELS.keys()]
+    .filter(alert => cells[alert] && !isNegativeAnswer(cells[alert]))
+    .map(alert => ({
+      alert,
+      detail: YES.test(cells[alert]) ? '' : cells[alert],
+    }));
+
+/** Returns a Map from each alert in `entries` to the Set of its details. */
+function groupDetailsByAlert(entries) {
+  const detailsByAlert = new Map();
+  for (const { alert, detail } of entries) {
+    const details = detailsByAlert.get(alert) ?? new Set();
+    if (detail) {
+      details.add(detail);
+    }
+    detailsByAlert.set(alert, details);
+  }
+  return detailsByAlert;
+}
+
+/** Returns `{ alerts, alertDetails }`. A repeated alert keeps every detail. */
 export function readAlerts(cells) {
-  const listed = (cells.alerts ?? '').split(NEXT_ALERT).flatMap(alertsOnLine);
-  const single = [...ALERT_LABELS.keys()]
-    .filter(alert => cells[alert] && !saysNone(cells[alert]))
-    .map(alert => [alert, YES.test(cells[alert]) ? '' : cells[alert]]);
-  const found = [...listed, ...single].filter(
-    ([alert]) => alert && !saysNone(alert),
-  );
+  const entries = [
+    ...(cells.alerts ?? '').split(/[\r\n]+/).flatMap(parseLine),
+    ...parseAlertColumns(cells),
+  ].filter(({ alert }) => alert && !isNegativeAnswer(alert));
+  const detailsByAlert = groupDetailsByAlert(entries);
   return {
-    alerts: [...new Set(found.map(([alert]) => alert))],
-    alertDetails: Object.fromEntries(found.filter(([, detail]) => detail)),
+    alerts: [...detailsByAlert.keys()],
+    alertDetails: Object.fromEntries(
+      [...detailsByAlert]
+        .filter(([, details]) => details.size > 0)
+        .map(([alert, details]) => [alert, [...details].join('; ')]),
+    ),
   };
 }

@@ -157,6 +157,25 @@ test('alerts are read from a list, or from a column each', () => {
 });
 
 test.each([
+  ['Alerts', 'Allergy: latex; Allergy: iodine', 'latex; iodine'],
+  ['Alerts', '"Allergy: peanuts\r\nAllergy: nuts"', 'peanuts; nuts'],
+  ['Alerts,Allergies', 'Allergies: latex,iodine', 'latex; iodine'],
+  ['Alerts,Allergies', 'Allergies: latex,latex', 'latex'],
+])(
+  'a repeated alert keeps each detail: %s of %j',
+  (headings, cells, expected) => {
+    const { patient } = withColumns(headings, cells);
+    expect(patient.alertDetails).toEqual({ allergies: expected });
+  },
+);
+
+test('two quoted details on one line belong to separate alerts', () => {
+  const cell = '"Allergies: ""latex""; Diabetes: ""type 2"""';
+  const { patient } = withColumns('Alerts', cell);
+  expect(patient.alerts).toEqual(['allergies', 'diabetes']);
+});
+
+test.each([
   ['Allergies', 'No known allergies', []],
   ['Allergies', 'Nil known.', []],
   ['Alerts', 'Diabetes; no allergies', ['diabetes']],
