@@ -30,16 +30,17 @@ const entry = (title, pairs) => ({
 const oldestFirst = (records, timeOf) =>
   [...records].sort((a, b) => (timeOf(a) ?? '').localeCompare(timeOf(b) ?? ''));
 
-function details(patient, { date }) {
-  function answer({ given, withdrawn, at, by }) {
+// Omits `accessNotes`, which can contain a key safe code.
+function buildDetailsEntry(patient, { date }) {
+  function formatAnswer({ given, withdrawn, at, by }) {
     const state = given ? 'Given' : withdrawn && 'Withdrawn';
     return state
       ? joined([state, at && `on ${date(at)}`, by && `by ${by}`], ' ')
       : 'Not recorded';
   }
-  const consent = kind =>
+  const formatConsent = kind =>
     [consentOf(patient, kind), ...earlierConsentsOf(patient, kind)]
-      .map(answer)
+      .map(formatAnswer)
       .join('\n');
   const alerts = joined(alertsOf(patient).map(describeAlert), '\n');
   const carer = [
@@ -54,7 +55,6 @@ function details(patient, { date }) {
     ['Address', fullAddress(patient)],
     ['Phone', formatPhone(patient.phone)],
     ['E-mail', patient.email],
-    ['Access notes', patient.accessNotes],
     ['Carer', joined(carer)],
     ['GP', patient.gpName],
     ['Medical alerts', alertsAsked(patient) ? alerts || 'None' : 'Not asked'],
@@ -63,8 +63,8 @@ function details(patient, { date }) {
     ['History reviewed', date(patient.historyReviewedAt)],
     ['Foot risk', footRiskOf(patient)?.label],
     ['Weeks between visits', patient.recallWeeks?.toString()],
-    ['Consent to treatment', consent('treatment')],
-    ['Consent to messages', consent('messaging')],
+    ['Consent to treatment', formatConsent('treatment')],
+    ['Consent to messages', formatConsent('messaging')],
   ]);
 }
 
@@ -163,7 +163,7 @@ export function wholeRecord(patient, history, { practice, catalogue, today }) {
   return {
     madeOn: longDate(today),
     sections: [
-      { title: 'Details', entries: [details(patient, context)] },
+      { title: 'Details', entries: [buildDetailsEntry(patient, context)] },
       section('Clinical notes', notes, 'visitAt', noteEntry),
       section(
         'Recommendations',

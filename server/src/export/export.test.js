@@ -189,6 +189,22 @@ test('the patient sheet runs no formula, and imports back unchanged', async () =
   );
 });
 
+async function extractPdfText(bytes) {
+  const reader = startPdfReader();
+  const pages = await reader.pages(bytes).finally(reader.close);
+  return pages.join(' ');
+}
+
+test('a patient’s PDF omits their access notes', async () => {
+  const { phone, patientId } = await billingPractice(server, {
+    patient: { accessNotes: 'Key safe 4821' },
+  });
+  const bytes = await download(phone, { kind: 'patientRecord', patientId });
+  const text = await extractPdfText(bytes);
+  expect(text).toContain('4 Mill Lane');
+  expect(text).not.toContain('4821');
+});
+
 test('a patient’s PDF holds their whole record, and only their practice gets it', async () => {
   const { phone, issue, save, patientId } = await billingPractice(server, {
     patient: { alerts: ['allergies'], alertDetails: { allergies: 'latex' } },
@@ -216,9 +232,7 @@ test('a patient’s PDF holds their whole record, and only their practice gets i
   );
 
   const request = { kind: 'patientRecord', patientId };
-  const bytes = await download(phone, request);
-  const reader = startPdfReader();
-  const text = (await reader.pages(bytes).finally(reader.close)).join(' ');
+  const text = await extractPdfText(await download(phone, request));
   for (const words of [
     "Siân O'Neill",
     '5 July 1948',
