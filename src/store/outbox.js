@@ -1,13 +1,17 @@
 // The queue of writes that the server has yet to take.
 import { LIMITS } from '@footround/domain/limits';
+import { isCancelledByDeletion } from '@footround/domain/merge/deletionCascade';
 import { toWire } from '@footround/domain/merge/writes';
 import { TYPE_NAMES } from '@footround/domain/records/types';
 import { findRecords, tableOf } from './tables.js';
 
-// Parents go first. A patient's deletion goes last, after what settles it.
-function rankOf({ type, data }, base) {
-  const deletion = type === 'patient' && data.archived && base;
-  return deletion ? TYPE_NAMES.length : TYPE_NAMES.indexOf(type);
+// Parents are sent first. A patient deletion is sent after the payments that
+// permit it, and with its cancellations, which the server reverts if it fails.
+function getSendRank({ type, data }, base) {
+  const isDeletion =
+    (type === 'patient' && data.archived && base) ||
+    (type === 'appointment' && isCancelledByDeletion(data));
+  return isDeletion ? TYPE_NAMES.length : TYPE_NAMES.indexOf(type);
 }
 
 /** Queues local changes. The first one notes the copy that the server has. */
@@ -26,7 +30,7 @@ export async function enqueue(sql, changes) {
     await sql(
       `REPLACE INTO outbox (type, id, rank, base, removedAt, serverCopy)
        VALUES (?, ?, ?, ?, ?, ?)`,
-      [type, id, rankOf(record, base), base, removedAt, serverCopy],
+      [type, id, getSendRank(record, base), base, removedAt, serverCopy],
     );
   }
 }

@@ -1,7 +1,7 @@
 // Fields that follow from other records. Phone and server both work them out,
 // so they never queue a write of their own.
-import { toInstant } from '../days.js';
 import { isUnpaid, settlement } from '../invoices/balance.js';
+import { cancelFutureVisits } from './deletionCascade.js';
 import { stampAfter } from './standing.js';
 
 const STANDING = { paid: 0, issued: 0, draft: 1 };
@@ -29,19 +29,6 @@ function followNote(set, { type, id }) {
         start: note.visitAt ?? visit.start,
       }),
     });
-  }
-}
-
-export const CANCELLED_BY_DELETION = {
-  status: 'cancelled',
-  cancelReason: 'Patient deleted',
-};
-
-function cancelFutureVisits(set, patientId, now) {
-  for (const visit of set.where('appointment', 'patientId', patientId)) {
-    if (visit.status === 'booked' && visit.start > toInstant(now)) {
-      set.amend('appointment', visit.id, CANCELLED_BY_DELETION);
-    }
   }
 }
 

@@ -2,6 +2,7 @@ import { toInstant } from '../days.js';
 import { TYPE_NAMES } from '../records/types.js';
 import { RuleError } from '../RuleError.js';
 import { applyWrite } from './applyWrite.js';
+import { revertCancellations } from './deletionCascade.js';
 import { deriveFrom, resendDerived, settleDeletions } from './derive.js';
 import { reportDoubles } from './doubles.js';
 import { loadRelated } from './loadRelated.js';
@@ -83,6 +84,11 @@ function mergeBatch(records, writes, context) {
   );
   applyAll(readable.filter(write => !deletions.includes(write)));
   applyAll(deletions);
+  for (const { id } of deletions) {
+    if (!set.data('patient', id).archived) {
+      revertCancellations(set, id);
+    }
+  }
 
   return {
     results: writes.map(write =>

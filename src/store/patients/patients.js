@@ -1,6 +1,6 @@
 import { toInstant } from '@footround/domain/days';
 import { sameAddress } from '@footround/domain/diary/places';
-import { CANCELLED_BY_DELETION } from '@footround/domain/merge/derive';
+import { CANCELLED_BY_DELETION } from '@footround/domain/merge/deletionCascade';
 import { fullAddress } from '@footround/domain/patients/address';
 import { withUnseenAlerts } from '@footround/domain/patients/alerts';
 import { isLikelyDuplicate } from '@footround/domain/patients/duplicates';
