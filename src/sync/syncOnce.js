@@ -1,3 +1,4 @@
+import { ApiError } from '../api/ApiError.js';
 import { pull } from './pull.js';
 import { push } from './push.js';
 
@@ -10,16 +11,22 @@ async function exchange(store, backend, onProgress) {
   }
 }
 
+// A transient failure does not fail the sync: the next sync retries the link.
 async function fetchPaymentLinks(store, backend) {
   for (const id of await store.sync.invoicesWantingLinks()) {
     try {
       const { url } = await backend.createPaymentLink(id);
       await store.sync.storeLink(id, url);
     } catch (error) {
-      if (!error.refused || error.status === 401) {
+      if (!(error instanceof ApiError) || error.status === 401) {
         throw error;
       }
-      await store.sync.refuseLink(id, error.message);
+      if (error.refused) {
+        await store.sync.refuseLink(id, error.message);
+      } else if (error.code === 'unreachable' || error.status === 429) {
+        // The remaining requests would hit the same timeout or rate limit.
+        return;
+      }
     }
   }
 }

@@ -1,4 +1,7 @@
+import { DAY_MS, toInstant } from '@footround/domain/days';
+import { LIMITS } from '@footround/domain/limits';
 import {
+  aMessage,
   anAppointment,
   anInvoice,
   aNote,
@@ -9,9 +12,11 @@ import {
 import { memoryBackend } from '../../test/standIns/memoryBackend.js';
 import { memoryDevice } from '../../test/standIns/memoryDevice.js';
 import { ApiError } from '../api/ApiError.js';
+import { deletePatient } from '../store/patients/patients.js';
 import { createRuntime } from './createRuntime.js';
 import { pull } from './pull.js';
 import { push } from './push.js';
+import { syncOnce } from './syncOnce.js';
 
 const EMAIL = 'meera@example.com';
 const NEVER = { afterWriteMs: 1e8, whileOpenMs: 1e8, retriesMs: [] };
@@ -135,6 +140,56 @@ test('a refused write stays on the phone until it is discarded', async () => {
 
   await b.store.sync.discard({ type: 'patient', id: patient.id });
   expect(await get(b, 'patient', patient.id)).toEqual(patient);
+});
+
+test('a refused deletion leaves the visits booked, even if the queue spans batches', async () => {
+  const start = toInstant(Date.now() + DAY_MS);
+  const visit = await save(
+    b,
+    'appointment',
+    anAppointment({ patientId: patient.id, start }),
+  );
+  await b.syncNow();
+  await issue(a);
+  await a.syncNow();
+  const messages = Array.from({ length: LIMITS.batchWrites }, () =>
+    aMessage({ patientId: patient.id }),
+  );
+  await b.store.act(tx => tx.saveAll('message', messages));
+
+  await b.store.act(deletePatient, patient.id);
+  await b.syncNow();
+  await a.syncNow();
+  for (const phone of [a, b]) {
+    expect((await get(phone, 'appointment', visit.id)).status).toBe('booked');
+  }
+});
+
+test.each([
+  ['a timeout', () => server.fail(/payment-link/)],
+  ['status 503', () => server.refuse(/payment-link/, 503)],
+])(
+  'after %s a payment link is skipped, then retried by the next sync',
+  async (name, injectFault) => {
+    const { id } = await issue(a);
+    injectFault();
+    await syncOnce(a.store, a.backend);
+    expect((await get(a, 'invoice', id)).paymentLinkUrl).toBeNull();
+
+    server.recover();
+    await syncOnce(a.store, a.backend);
+    expect((await get(a, 'invoice', id)).paymentLinkUrl).toContain(server.url);
+  },
+);
+
+test('status 500 for one payment link does not block the others', async () => {
+  const failing = await issue(a);
+  const other = await issue(a);
+  server.refuse(new RegExp(`${failing.id}/payment-link`), 500);
+  await syncOnce(a.store, a.backend);
+  expect((await get(a, 'invoice', other.id)).paymentLinkUrl).toContain(
+    server.url,
+  );
 });
 
 test('calls that meet an expired token share one refresh', async () => {
