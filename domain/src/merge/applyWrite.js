@@ -39,10 +39,18 @@ function readIncoming({ type, id, data }, current, { practitionerId }) {
   };
 }
 
-function checkParents(type, incoming, set) {
-  for (const parent of parentsOf(type, incoming)) {
-    const found = set.data(parent.type, parent.id);
-    if (!found) {
+// A pull can deliver `current` before its `parent`, which the server has already
+// validated. The patient is always required, because the merge rules read it.
+const canArriveLater = (parent, current) =>
+  parent.type !== 'patient' && current?.[parent.field] === parent.id;
+
+function checkParents(incoming, { write, current, set, context }) {
+  for (const parent of parentsOf(write.type, incoming)) {
+    const parentData = set.data(parent.type, parent.id);
+    if (!parentData && context.onPhone && canArriveLater(parent, current)) {
+      continue;
+    }
+    if (!parentData) {
       throw new RuleError(
         'missing_parent',
         `${parent.field}: No such ${parent.type} in this practice`,
@@ -50,7 +58,7 @@ function checkParents(type, incoming, set) {
     }
     if (
       parent.type === 'appointment' &&
-      found.patientId !== incoming.patientId
+      parentData.patientId !== incoming.patientId
     ) {
       throw new RuleError(
         'invalid',
@@ -80,7 +88,7 @@ function decideRemoval({ write, stored, current, repeat, newer, sawStored }) {
 }
 
 function decideEdit(merge) {
-  const { write, stored, current, set, context } = merge;
+  const { write, stored, current, context } = merge;
   const incoming = readIncoming(write, current, context);
   // Only a draft is ever discarded, and text that the discard never saw stays.
   const revives =
@@ -90,7 +98,7 @@ function decideEdit(merge) {
   if (stored?.deleted && !revives) {
     return { incoming };
   }
-  checkParents(write.type, incoming, set);
+  checkParents(incoming, merge);
   const rule = ruleFor(write.type);
   const kept = rule({ incoming, ...merge, newer: merge.newer || !current });
   return { incoming, kept };

@@ -16,6 +16,12 @@ async function assertStillDraft(tx, draft) {
     );
   }
   const visit = await tx.get('appointment', draft.appointmentId);
+  if (draft.appointmentId && !visit && !stored) {
+    throw new RuleError(
+      'missing',
+      'This invoice’s visit has not reached this phone yet. Try again after it has synced.',
+    );
+  }
   if (!visit?.invoiceId) {
     return;
   }
