@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { savePractice } from '../../src/store/practice/practice.js';
-import { aPatient, aPractice } from '../../test/builders.js';
+import { anAppointment, aPatient, aPractice } from '../../test/builders.js';
+import { daysAgo, FELT, seedLockedNote } from '../../test/noteSteps.js';
 import {
   press,
   renderApp,
@@ -9,11 +10,14 @@ import {
 } from '../../test/renderApp.jsx';
 import { memoryBackend } from '../../test/standIns/memoryBackend.js';
 
-async function backendWithPractice() {
+const seedPatient = tx =>
+  tx.save('patient', aPatient({ consentTreatment: true }));
+
+async function createSeededBackend(seed = seedPatient) {
   const backend = memoryBackend();
   const oldPhone = await signedInRuntime({ backend });
   await oldPhone.store.act(savePractice, aPractice());
-  await oldPhone.store.act(tx => tx.save('patient', aPatient()));
+  await oldPhone.store.act(seed);
   await oldPhone.syncNow();
   await oldPhone.stop();
   return backend;
@@ -45,7 +49,7 @@ function withHistoryHeldBack(backend) {
 const todayTab = () => screen.queryByRole('tab', { name: 'Today' });
 
 test('a new phone opens Today while history still arrives behind a progress bar', async () => {
-  const backend = withHistoryHeldBack(await backendWithPractice());
+  const backend = withHistoryHeldBack(await createSeededBackend());
   const app = await renderApp({ signedIn: false, backend });
   await signInOnScreen(app);
 
@@ -63,10 +67,32 @@ test('a new phone opens Today while history still arrives behind a progress bar'
   expect(await screen.findByText('See who is due back')).toBeVisible();
 });
 
+async function seedVisitWithEarlierNote(tx) {
+  const { id: patientId } = await seedPatient(tx);
+  const footFindings = { left: { pulses: FELT }, right: { pulses: FELT } };
+  await seedLockedNote(tx, patientId, daysAgo(900), { footFindings });
+  await tx.save('appointment', anAppointment({ patientId, start: daysAgo(0) }));
+}
+
+test('the note editor shows no earlier note as the latest until history has arrived', async () => {
+  const backend = withHistoryHeldBack(
+    await createSeededBackend(seedVisitWithEarlierNote),
+  );
+  await signInOnScreen(await renderApp({ signedIn: false, backend }));
+  await press('Start visit');
+  await screen.findByText(/Earlier notes are still arriving/);
+  expect(screen.queryByText('Copy last visit')).toBeNull();
+  expect(screen.queryByText(/^Last tested/)).toBeNull();
+
+  await act(async () => backend.release());
+  expect(await screen.findByText('Copy last visit')).toBeVisible();
+  expect(screen.getByText(/^Last tested/)).toBeVisible();
+});
+
 test('a download that fails shows neither Setup nor an empty practice', async () => {
   const app = await renderApp({
     signedIn: false,
-    backend: await backendWithPractice(),
+    backend: await createSeededBackend(),
   });
   app.backend.fail(/sync/);
   await signInOnScreen(app);

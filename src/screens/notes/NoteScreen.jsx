@@ -1,6 +1,7 @@
 import { isLocked, isWritable } from '@footround/domain/notes/locking';
 import { EmptyState, Loaded, Screen } from '../../components/common/index.js';
 import { useQuery } from '../../hooks/useQuery.js';
+import { useIsHistoryPartial } from '../../hooks/useSession.js';
 import { visitNote } from '../../store/notes/notes.js';
 import LockedNote from './components/LockedNote.jsx';
 import NoteEditor from './components/NoteEditor.jsx';
@@ -18,12 +19,22 @@ export default function NoteScreen({ route, navigation }) {
   const { appointmentId } = route.params;
   const query = useQuery(visitNote, appointmentId);
   const { data } = query;
+  const isHistoryPartial = useIsHistoryPartial();
 
   if (isLocked(data?.note)) {
     return <LockedNote {...data} />;
   }
   if (data && isWritable(data.visit, data.note)) {
-    return <NoteEditor key={appointmentId} {...data} />;
+    // History downloads oldest first, so the newest local note may be outdated.
+    return (
+      <NoteEditor
+        key={appointmentId}
+        {...data}
+        isHistoryPartial={isHistoryPartial}
+        lastNote={isHistoryPartial ? null : data.lastNote}
+        lastTested={isHistoryPartial ? null : data.lastTested}
+      />
+    );
   }
   return (
     <Screen title="Note">

@@ -11,11 +11,15 @@ import { colors, radius, space } from '../../../styles/theme.js';
 import { formatDate } from '../../../utils/dates.js';
 import { useDraftField } from '../useDraft.js';
 
-function whenTested(feet, test, lastTested) {
+/** `lastTested` is null while earlier notes are still downloading. */
+function describeLastTest(feet, test, lastTested) {
   if (isAssessed(feet, test)) {
     return isAllFelt(feet, test)
       ? 'Tested this visit'
       : 'Partly tested this visit';
+  }
+  if (!lastTested) {
+    return 'Earlier tests are still arriving';
   }
   const last = lastTested[test.key];
   if (!last) {
@@ -39,13 +43,13 @@ export default function AllFeltRow({ session, test, label, lastTested }) {
   }
   const felt = isAllFelt(feet, test);
   const toggle = felt ? withoutCheck : withAllFelt;
-  const when = whenTested(feet, test, lastTested);
+  const lastTestText = describeLastTest(feet, test, lastTested);
   return (
     <ListRow
       role="checkbox"
       aria-label={label}
       aria-checked={felt}
-      accessibilityHint={when}
+      accessibilityHint={lastTestText}
       leading={
         <Icon
           name={felt ? 'checkbox-marked' : 'checkbox-blank-outline'}
@@ -54,7 +58,7 @@ export default function AllFeltRow({ session, test, label, lastTested }) {
         />
       }
       title={label}
-      subtitle={when}
+      subtitle={lastTestText}
       trailing={null}
       style={[styles.row, felt && styles.felt]}
       onPress={() =>

@@ -2,7 +2,11 @@ import { missingSections, SECTIONS } from '@footround/domain/notes/sections';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { IconButton, Loaded } from '../../../components/common/index.js';
+import {
+  IconButton,
+  Loaded,
+  Notice,
+} from '../../../components/common/index.js';
 import VisitRecommendations from '../../../components/recommendations/VisitRecommendations.jsx';
 import { useKeyboardShown } from '../../../hooks/useKeyboardShown.js';
 import { useQuery } from '../../../hooks/useQuery.js';
@@ -33,6 +37,7 @@ export default function NoteEditor({
   catalogue,
   lastNote,
   lastTested,
+  isHistoryPartial,
 }) {
   const navigation = useNavigation();
   const runtime = useRuntime();
@@ -100,6 +105,12 @@ export default function NoteEditor({
             <DraftGuard session={session} />
             <OtherDayNotice visit={visit} />
             <DraftLostText noteId={visit.id} {...{ session, catalogue }} />
+            {isHistoryPartial && (
+              <Notice
+                icon="cloud-download-outline"
+                body="Earlier notes are still arriving. You can copy the last visit once they are here."
+              />
+            )}
             <QuickStart {...{ session, lastNote, catalogue }} />
             <SectionEditor {...propsFor(SUBJECTIVE)} />
             <SectionEditor
