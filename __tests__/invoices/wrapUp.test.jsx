@@ -179,3 +179,47 @@ test('with no treatments, the editor makes the invoice and comes back for the mo
     { status: 'paid', appointmentId: app.seeded.id },
   ]);
 });
+
+describe('a draft that was saved before the note was locked', () => {
+  const TRAVEL_LINE = { description: 'Travel', qty: 1, unitMinor: 500 };
+
+  const lockNoteWithDraft = lines =>
+    lockNote({
+      seed: (tx, { id, patientId }) =>
+        tx.save(
+          'invoice',
+          anInvoice({
+            patientId,
+            appointmentId: id,
+            status: 'draft',
+            discountMinor: 0,
+            lines,
+          }),
+        ),
+    });
+
+  test('is filled from the note if it has no lines', async () => {
+    const app = await lockNoteWithDraft([]);
+    await press('Paid £38 cash');
+    expect(await app.all('invoice')).toMatchObject([
+      { status: 'paid', totalMinor: 3800 },
+    ]);
+  });
+
+  test('offers to add the treatments that it omits', async () => {
+    const app = await lockNoteWithDraft([TRAVEL_LINE]);
+    await press('Add to invoice');
+    await press('Paid £43 cash');
+    expect(await app.all('invoice')).toMatchObject([
+      { lines: [TRAVEL_LINE, { description: 'Routine foot care' }] },
+    ]);
+  });
+
+  test('does not offer a treatment that it lists at another price', async () => {
+    await lockNoteWithDraft([
+      { description: 'Routine foot care', qty: 1, unitMinor: 3000 },
+    ]);
+    expectShown('Paid £30 cash');
+    expect(screen.queryByText('Add to invoice')).toBeNull();
+  });
+});

@@ -19,6 +19,13 @@ export const linesFor = (treatmentsDone, catalogue) =>
     ),
   );
 
+/** Returns the `expectedLines` whose description is on no line of `invoice`. */
+export const findMissingLines = (invoice, expectedLines) =>
+  expectedLines.filter(
+    expected =>
+      !invoice.lines.some(line => line.description === expected.description),
+  );
+
 export const carerAsPayer = patient =>
   patient.carerName
     ? { name: patient.carerName, address: null, postcode: null }

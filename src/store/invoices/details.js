@@ -4,7 +4,7 @@ import { heldByHand } from '@footround/domain/invoices/heldMoney';
 import { defineQuery } from '../defineQuery.js';
 import { invoiceMessages } from '../messages/threads.js';
 import {
-  invoiceForVisit,
+  getVisitInvoice,
   mustGet,
   openConflictsOf,
   paymentsOf,
@@ -60,7 +60,7 @@ async function findOrStart(db, practice, target) {
     return mustGet(db, 'invoice', invoiceId);
   }
   return appointmentId
-    ? invoiceForVisit(db, await mustGet(db, 'appointment', appointmentId))
+    ? getVisitInvoice(db, await mustGet(db, 'appointment', appointmentId))
     : newDraft({ practice, patient: await mustGet(db, 'patient', patientId) });
 }
 

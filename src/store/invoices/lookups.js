@@ -21,9 +21,22 @@ export const paymentsOf = (db, invoiceId) =>
     [invoiceId],
   );
 
-/** A visit's invoice, or else an unsaved draft of the treatments done. */
-export async function invoiceForVisit(db, visit) {
+/** Returns one invoice line per treatment in the note of `appointmentId`. */
+export async function getTreatmentLines(db, appointmentId) {
+  const note = await db.get('note', appointmentId);
+  const catalogue = await treatments(db, { withArchived: true });
+  return linesFor(note?.treatmentsDone ?? [], catalogue);
+}
+
+/**
+ * Returns the stored invoice of `visit`, or an unsaved draft. A draft with no
+ * lines is filled from the note's treatments.
+ */
+export async function getVisitInvoice(db, visit) {
   const existing = await db.get('invoice', visit.invoiceId);
+  if (existing?.lines.length === 0) {
+    return { ...existing, lines: await getTreatmentLines(db, visit.id) };
+  }
   if (existing) {
     return existing;
   }
@@ -34,13 +47,11 @@ export async function invoiceForVisit(db, visit) {
       'This visit has an invoice that has not reached this phone yet. Try again after it has synced.',
     );
   }
-  const note = await db.get('note', visit.id);
-  const catalogue = await treatments(db, { withArchived: true });
   return newDraft({
     practice: await db.practice(),
     patient: await mustGet(db, 'patient', visit.patientId),
     appointmentId: visit.id,
-    lines: linesFor(note?.treatmentsDone ?? [], catalogue),
+    lines: await getTreatmentLines(db, visit.id),
   });
 }
 

@@ -1,15 +1,29 @@
+import { findMissingLines } from '@footround/domain/invoices/drafting';
 import { defineQuery } from '../defineQuery.js';
 import { bookVisit } from '../diary/actions.js';
 import { lastAndNextVisit } from '../diary/visits.js';
 import { workingInvoice } from './details.js';
+import { getTreatmentLines } from './lookups.js';
 
-/** A visit's working invoice, and its patient's `nextVisit` if one is booked. */
+async function getUnbilledLines(db, invoice) {
+  if (invoice.status !== 'draft') {
+    return [];
+  }
+  const treatmentLines = await getTreatmentLines(db, invoice.appointmentId);
+  return findMissingLines(invoice, treatmentLines);
+}
+
+/**
+ * Returns the working invoice of `appointmentId`, the patient's `nextVisit`, and
+ * `unbilledLines`: the note's treatments that a previously saved draft omits.
+ */
 export const wrapUp = defineQuery(
   workingInvoice.types,
   async (db, appointmentId) => {
     const billing = await workingInvoice(db, { appointmentId });
     const { next } = await lastAndNextVisit(db, billing.patient.id);
-    return { ...billing, nextVisit: next };
+    const unbilledLines = await getUnbilledLines(db, billing.invoice);
+    return { ...billing, nextVisit: next, unbilledLines };
   },
 );
 

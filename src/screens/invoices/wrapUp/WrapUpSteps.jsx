@@ -8,10 +8,17 @@ import VisitRecommendations from '../../../components/recommendations/VisitRecom
 import BookingCard from './BookingCard.jsx';
 import PaymentCard from './PaymentCard.jsx';
 import StepFooter from './StepFooter.jsx';
+import UnbilledNotice from './UnbilledNotice.jsx';
 import { useBookingStep } from './useBookingStep.js';
 import { usePaymentStep } from './usePaymentStep.js';
 
-export default function WrapUpSteps({ invoice, patient, dueMinor, nextVisit }) {
+export default function WrapUpSteps({
+  invoice,
+  patient,
+  dueMinor,
+  nextVisit,
+  unbilledLines,
+}) {
   const navigation = useNavigation();
   const { appointmentId } = invoice;
   const steps = {
@@ -44,6 +51,9 @@ export default function WrapUpSteps({ invoice, patient, dueMinor, nextVisit }) {
       bodyRef={body}
       footer={<StepFooter key={current} {...steps[current].buttons} />}
     >
+      {steps.payment.open && unbilledLines.length > 0 && (
+        <UnbilledNotice invoice={invoice} lines={unbilledLines} />
+      )}
       <PaymentCard invoice={invoice} dueMinor={dueMinor} step={steps.payment} />
       <View ref={bookingCard} collapsable={false}>
         <BookingCard nextVisit={nextVisit} step={steps.booking} />
