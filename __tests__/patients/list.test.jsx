@@ -55,3 +55,19 @@ test('a failed search is not shown as nobody found', async () => {
   expect(screen.getByText('Couldn’t load this')).toBeVisible();
   expect(screen.queryByText('Nobody found')).toBeNull();
 });
+
+test('a deleted patient can be found by search and restored', async () => {
+  const deleted = aPatient({
+    firstName: 'Tom',
+    lastName: 'Bevan',
+    archived: true,
+  });
+  const app = await openList([aPatient(), deleted]);
+  await search('bevan');
+  expect(screen.getByText('Deleted patients')).toBeVisible();
+  await press(/Tom Bevan/);
+  await press('Restore patient');
+  expect(await app.get('patient', deleted.id)).toMatchObject({
+    archived: false,
+  });
+});

@@ -13,6 +13,7 @@ import { useQuery } from '../../hooks/useQuery.js';
 import { patientCount } from '../../store/patients/patients.js';
 import { space } from '../../styles/theme.js';
 import { countOf } from '../../utils/words.js';
+import DeletedMatches from './components/DeletedMatches.jsx';
 import PatientList from './components/PatientList.jsx';
 
 const NO_PATIENTS = {
@@ -62,6 +63,7 @@ export default function PatientsScreen({ navigation }) {
             <PatientList found={found} onOpen={open} {...search.listProps} />
           ) : (
             <ScrollBody>
+              <DeletedMatches text={found.text} onOpen={open} />
               <EmptyState
                 {...(count && found.text ? NO_MATCH : NO_PATIENTS)}
                 action={{

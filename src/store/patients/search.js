@@ -84,3 +84,16 @@ export const searchPatients = defineQuery(
     };
   },
 );
+
+/** Returns at most one page of the deleted patients that match `text`. */
+export const searchDeletedPatients = defineQuery(
+  ['patient'],
+  async (db, text) => {
+    const ids = await deletedPatientIds(db, text.slice(0, LIMITS.line));
+    const patientsById = await db.byId(
+      'patient',
+      ids.slice(0, PATIENTS_PER_PAGE),
+    );
+    return Object.values(patientsById);
+  },
+);

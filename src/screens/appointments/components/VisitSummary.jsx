@@ -76,10 +76,8 @@ export default function VisitSummary({ visit }) {
             ? 'Deleted patient'
             : `Aged ${ageOn(patient.dob, today)}`
         }
-        onPress={
-          patient.archived
-            ? undefined
-            : () => navigation.navigate('Patient', { patientId: patient.id })
+        onPress={() =>
+          navigation.navigate('Patient', { patientId: patient.id })
         }
       >
         {patient.alerts.length > 0 && (

@@ -33,7 +33,7 @@ function RelatedRecords({ details }) {
     <ListGroup title="See also">
       {invoiceRow('Corrected copy', replacement)}
       {invoiceRow('Void original', corrects)}
-      {patient && !patient.archived && (
+      {patient && (
         <ListRow
           icon="account-outline"
           title="Patient"
