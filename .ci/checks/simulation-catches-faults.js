@@ -31,6 +31,11 @@ const BROKEN_RULES = {
     from: "among(writes, 'invoice', 'payment')",
     to: "among(writes, 'invoice')",
   },
+  'a failed patient deletion cancels no visit': {
+    file: 'merge/mergeWrites.js',
+    from: 'revertCancellations(set, id);',
+    to: '',
+  },
   'a pull never overwrites a queued edit': {
     file: 'store/receive.js',
     from: 'queued.has(keyOf(record))',

@@ -1,5 +1,5 @@
 // Hard cases that chance seldom reaches. Every run plays them first.
-const act = (phone, deed, choice) => ({ kind: 'act', phone, deed, choice });
+const act = (phone, action, choice) => ({ kind: 'act', phone, action, choice });
 const sync = (phone, ...mishaps) => ({
   kind: 'sync',
   phone,

@@ -5,9 +5,9 @@ import { savePractice } from '../../src/store/practice/practice.js';
 import { refusedWrites } from '../../src/store/practice/queue.js';
 import { aPractice } from '../builders.js';
 import { copyOf, recordsOnPhone, recordsOnServer } from './copies.js';
-import { DEEDS } from './deeds.js';
+import { ACTIONS } from './actions.js';
 import { createNetwork } from './network.js';
-import * as promises from './promises.js';
+import * as invariants from './invariants.js';
 import { startSimulatedPhone } from './simulatedPhone.js';
 import { startSimulatedServer } from './simulatedServer.js';
 import { createWitness } from './witness.js';
@@ -40,11 +40,12 @@ async function openWorld(folder, phoneCount) {
   return { ...world, marksMade: 0 };
 }
 
-async function act(world, { phone, deed, choice }) {
+async function act(world, { phone, action, choice }) {
   const { witness } = world;
   const mark = `<${(world.marksMade += 1)}>`;
   const saves = [];
   const discarded = [];
+  const removedKeys = [];
 
   async function watched(tx) {
     async function saveAll(type, list) {
@@ -54,6 +55,7 @@ async function act(world, { phone, deed, choice }) {
     }
     async function remove(type, id) {
       discarded.push((await tx.get(type, id))?.subjective ?? '');
+      removedKeys.push(`${type}/${id}`);
       await tx.remove(type, id);
     }
     async function pick(table, condition = 'true') {
@@ -66,7 +68,10 @@ async function act(world, { phone, deed, choice }) {
       return found[choice % found.length];
     }
     const save = async (type, fields) => (await saveAll(type, [fields]))[0];
-    await DEEDS[deed]({ ...tx, save, saveAll, remove }, { pick, mark, choice });
+    await ACTIONS[action](
+      { ...tx, save, saveAll, remove },
+      { pick, mark, choice },
+    );
     return true;
   }
 
@@ -74,6 +79,7 @@ async function act(world, { phone, deed, choice }) {
     if (await phone.act(watched)) {
       witness.saves.push(...saves);
       discarded.forEach(witness.excuse);
+      removedKeys.forEach(key => witness.removedKeys.add(key));
     }
   } catch (error) {
     // The app said no, as it would on screen.
@@ -83,8 +89,20 @@ async function act(world, { phone, deed, choice }) {
   }
 }
 
+async function discardRefusedWrite({ witness }, { phone }) {
+  const write = await phone.discardRefusedWrite();
+  if (write) {
+    const isDiscarded = save =>
+      save.phone === phone.name &&
+      save.type === write.type &&
+      save.data.id === write.id;
+    witness.saves = witness.saves.filter(save => !isDiscarded(save));
+  }
+}
+
 const STEPS = {
   act,
+  discardRefusedWrite,
   async sync({ witness }, { phone, fates }) {
     await phone.sync(fates);
     await witness.watchPhone(phone);
@@ -148,11 +166,12 @@ async function settleAndCheck(world) {
     refused[name] = await store.read(refusedWrites, 1000);
   }
   const copy = await copyOf(server, recordsOnServer);
-  promises.assertNothingLost(copy, witness, refused);
-  promises.assertNothingDoubled(copy, witness);
-  promises.assertNumbersStand(copy, witness);
-  promises.assertMoneyAddsUp(copy);
-  promises.assertRecordsFit(copy);
+  invariants.assertNothingLost(copy, witness, refused);
+  invariants.assertNothingDoubled(copy, witness);
+  invariants.assertNumbersStand(copy, witness);
+  invariants.assertMoneyAddsUp(copy);
+  invariants.assertRecordsFit(copy);
+  invariants.assertCancellationsFollowDeletions(copy, witness);
   for (const link of witness.links) {
     await openLink(server.services, link.split('/').at(-1));
   }
@@ -161,17 +180,17 @@ async function settleAndCheck(world) {
     for (const write of refused[phone.name]) {
       await phone.store.sync.discard(write);
     }
-    promises.assertCopiesAgree(await copyOf(phone, recordsOnPhone), copy);
+    invariants.assertCopiesAgree(await copyOf(phone, recordsOnPhone), copy);
   }
 }
 
-/** Plays one schedule in `folder`, and throws if a promise is broken. */
+/** Plays one schedule in `folder`, and throws if an invariant is violated. */
 export async function runSchedule(folder, { phoneCount, steps }) {
   const world = await openWorld(folder, phoneCount);
   try {
     await world.phones[0].act(savePractice, aPractice());
-    for (const [choice, deed] of OPENING.entries()) {
-      await take(world, { kind: 'act', deed, choice });
+    for (const [choice, action] of OPENING.entries()) {
+      await take(world, { kind: 'act', action, choice });
     }
     for (const phone of world.phones.keys()) {
       await take(world, { kind: 'sync', phone });

@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@footround/domain/days';
 import fc from 'fast-check';
-import { DEEDS } from './deeds.js';
+import { ACTIONS } from './actions.js';
 import { MISHAPS } from './network.js';
 
 const phone = fc.nat(5);
@@ -19,15 +19,24 @@ const fate = fc.record(
   { noNullPrototype: true },
 );
 
-// Notes and money are what must not be lost, so they come up more often.
-const deed = fc.constantFrom(
-  ...Object.keys(DEEDS),
-  ...['writeNote', 'writeNote', 'lockNote', 'addAddendum', 'issue', 'pay'],
+// Losing a note or a payment is the worst fault, so these get extra weight.
+const CRITICAL_ACTIONS = [
+  'writeNote',
+  'lockNote',
+  'addAddendum',
+  'issue',
+  'pay',
+];
+
+const action = fc.oneof(
+  { weight: 2, arbitrary: fc.constantFrom(...Object.keys(ACTIONS)) },
+  { weight: 1, arbitrary: fc.constantFrom(...CRITICAL_ACTIONS) },
 );
 
 const anyStep = fc.oneof(
-  step(22, 'act', { phone, deed, choice }),
+  step(22, 'act', { phone, action, choice }),
   step(12, 'sync', { phone, fates: fc.array(fate, { maxLength: 3 }) }),
+  step(1, 'discardRefusedWrite', { phone }),
   step(3, 'deliverLate', { choice }),
   step(2, 'kill', { phone, writes: fc.nat(14) }),
   step(1, 'wrongClock', {

@@ -4,6 +4,7 @@ import { ApiError } from '../../src/api/ApiError.js';
 import { createBackend } from '../../src/api/backend.js';
 import { createTokens } from '../../src/api/tokens.js';
 import { openStore } from '../../src/store/openStore.js';
+import { refusedWrites } from '../../src/store/practice/queue.js';
 import { syncOnce } from '../../src/sync/syncOnce.js';
 import { memoryStorage } from '../standIns/memoryDevice.js';
 import { sqliteDriver } from '../standIns/sqliteDriver.js';
@@ -109,6 +110,15 @@ export async function startSimulatedPhone(name, { server, network, clock }) {
     /** Resolves to the action's result, or to undefined if the app was killed. */
     act: (action, argument) =>
       unlessKilled(() => app.store.act(action, argument)),
+    /** Discards the first refused write, if there is one, and resolves to it. */
+    discardRefusedWrite: () =>
+      unlessKilled(async () => {
+        const [write] = await app.store.read(refusedWrites, 1);
+        if (write) {
+          await app.store.sync.discard(write);
+        }
+        return write;
+      }),
     killAfter: writes => app.fuse.set(writes),
     setClockError(ms) {
       clockError = ms;

@@ -10,6 +10,10 @@ export function createWitness() {
   const witness = {
     /** Each record that a phone said was saved, as `{ phone, type, data }`. */
     saves: [],
+    /** `type/id` of each record that a user removed. */
+    removedKeys: new Set(),
+    /** Ids of the patients whose deletion the server has applied. */
+    deletedPatientIds: new Set(),
     /** Marks that may go: discarded on purpose, or lost with the server. */
     excusedMarks: new Set(),
     excuse: text =>
@@ -33,6 +37,11 @@ export function createWitness() {
     },
 
     async watchServer(server) {
+      for (const { id, archived } of await recordsOnServer(server, 'patient')) {
+        if (archived) {
+          witness.deletedPatientIds.add(id);
+        }
+      }
       for (const note of await recordsOnServer(server, 'note')) {
         if (note.status === 'locked') {
           const signed = { ...note, addenda: [] };

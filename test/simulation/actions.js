@@ -1,18 +1,24 @@
-// What a practitioner does, through the app's own actions. Each deed is handed
-// `pick(table, condition)` for a record to do it to, and a unique `mark` to write.
+// User operations, run through the app's store actions. Each receives
+// `pick(table, condition)` to select a record, and a unique `mark` to write.
 import { DAY_MS, MINUTE_MS, toInstant } from '@footround/domain/days';
 import { newDraft } from '@footround/domain/invoices/drafting';
+import { consentFields } from '@footround/domain/patients/consent';
 import * as diary from '../../src/store/diary/actions.js';
 import * as invoices from '../../src/store/invoices/invoiceActions.js';
 import * as payments from '../../src/store/invoices/paymentActions.js';
 import { logHandover, markNotSent } from '../../src/store/messages/log.js';
 import * as notes from '../../src/store/notes/actions.js';
+import * as wording from '../../src/store/notes/wording.js';
 import {
   deletePatient,
   savePatient,
 } from '../../src/store/patients/patients.js';
+import * as conflicts from '../../src/store/practice/conflicts.js';
 import { savePractice } from '../../src/store/practice/practice.js';
-import { aPatient } from '../builders.js';
+import * as recommendations from '../../src/store/recommendations/recommendations.js';
+import { aPatient, aRecommendation } from '../builders.js';
+
+const HOURS_PER_WEEK = 7 * 24;
 
 const LISTED = ['patients', 'archived = 0'];
 const BOOKED = ['appointments', "status = 'booked'"];
@@ -42,8 +48,12 @@ async function draftFor(tx, visit, { mark, choice }) {
     : newDraft({ practice, patient, appointmentId: visit.id, lines });
 }
 
-export const DEEDS = {
+export const ACTIONS = {
   editPractice: (tx, { mark }) => savePractice(tx, { bankAccountName: mark }),
+  async raiseInvoiceSequence(tx, { choice }) {
+    const { nextInvoiceSeq } = await tx.practice();
+    await savePractice(tx, { nextInvoiceSeq: nextInvoiceSeq + choice });
+  },
 
   addPatient: (tx, { mark }) =>
     savePatient(
@@ -57,6 +67,15 @@ export const DEEDS = {
   async editPatient(tx, { pick, mark }) {
     await savePatient(tx, { id: (await pick(...LISTED)).id, gpName: mark });
   },
+  async toggleConsent(tx, { pick }) {
+    const { id, consentMessaging } = await pick(...LISTED);
+    const answer = {
+      given: !consentMessaging,
+      at: toInstant(tx.now()),
+      by: null,
+    };
+    await savePatient(tx, { id, ...consentFields('messaging', answer) });
+  },
   deletePatient: async (tx, { pick }) =>
     deletePatient(tx, (await pick(...LISTED)).id),
 
@@ -64,6 +83,30 @@ export const DEEDS = {
     const { id: patientId } = await pick(...LISTED);
     await diary.bookVisit(tx, { patientId, start: slot(tx, choice) });
   },
+  async bookSeries(tx, { pick, choice }) {
+    const { id: patientId } = await pick(...LISTED);
+    const starts = [0, 1, 2].map(week =>
+      slot(tx, choice + week * HOURS_PER_WEEK),
+    );
+    await diary.bookVisits(tx, { patientId, starts });
+  },
+  async cancelSeries(tx, { pick, mark }) {
+    const { id } = await pick(
+      'appointments',
+      "status = 'booked' AND seriesId IS NOT NULL",
+    );
+    await diary.cancelVisit(tx, { id, reason: mark, following: true });
+  },
+  markNoShow: async (tx, { pick }) =>
+    diary.markNoShow(tx, (await pick(...BOOKED)).id),
+  addTimeOff: (tx, { mark, choice }) =>
+    diary.saveTimeOff(tx, {
+      start: slot(tx, choice),
+      end: slot(tx, choice + 1),
+      reason: mark,
+    }),
+  removeTimeOff: async (tx, { pick }) =>
+    diary.removeTimeOff(tx, (await pick('timeOffs')).id),
   async move(tx, { pick, choice }) {
     const { id } = await pick(...BOOKED);
     await diary.moveVisit(tx, { id, start: slot(tx, choice) });
@@ -83,6 +126,20 @@ export const DEEDS = {
   async addAddendum(tx, { pick, mark }) {
     const { id: noteId } = await pick('notes', "status = 'locked'");
     await notes.addAddendum(tx, { noteId, text: mark });
+  },
+  addTemplate: (tx, { mark }) =>
+    wording.saveNoteTemplate(tx, { name: mark, plan: mark }),
+  removeTemplate: async (tx, { pick }) =>
+    wording.removeNoteTemplate(tx, (await pick('noteTemplates')).id),
+
+  async addRecommendation(tx, { pick, mark }) {
+    const { id: patientId } = await pick(...LISTED);
+    const fields = aRecommendation({ id: undefined, patientId, title: mark });
+    await recommendations.saveRecommendation(tx, fields);
+  },
+  async acceptRecommendation(tx, { pick }) {
+    const { id } = await pick('recommendations');
+    await recommendations.moveRecommendation(tx, { id, status: 'accepted' });
   },
 
   async draftInvoice(tx, { pick, ...how }) {
@@ -128,4 +185,16 @@ export const DEEDS = {
     });
   },
   markNotSent: async (tx, { pick }) => markNotSent(tx, await pick('messages')),
+
+  async dismissConflict(tx, { pick }) {
+    const { id } = await pick('conflicts', 'resolved = 0');
+    await conflicts.resolveConflict(tx, id);
+  },
+  async restoreFromConflict(tx, { pick }) {
+    const { id } = await pick(
+      'conflicts',
+      "resolved = 0 AND kind IN ('alerts', 'consent')",
+    );
+    await conflicts.restoreToPatient(tx, id);
+  },
 };

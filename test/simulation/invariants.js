@@ -1,5 +1,6 @@
-// What must be true once every phone has synced and all is quiet.
+// Invariants that must hold once every phone has converged with the server.
 import assert from 'node:assert/strict';
+import { isCancelledByDeletion } from '@footround/domain/merge/deletionCascade';
 import { marksIn } from './witness.js';
 
 const sum = payments =>
@@ -51,9 +52,16 @@ const LOSSES = {
 const wholeRecord = (saved, kept) => (kept ? [] : ['all']);
 
 /** Each save is on the server, or listed as refused on the phone that made it. */
-export function assertNothingLost(copy, { saves, excusedMarks }, refused) {
+export function assertNothingLost(
+  copy,
+  { saves, excusedMarks, removedKeys },
+  refused,
+) {
   for (const { phone, type, data } of saves) {
     const kept = copy[type].find(record => record.id === data.id);
+    if (!LOSSES[type] && removedKeys.has(`${type}/${data.id}`)) {
+      continue;
+    }
     const isListed = refused[phone].some(
       write => write.type === type && write.id === data.id,
     );
@@ -103,6 +111,18 @@ export function assertRecordsFit(copy) {
   for (const { status, patientId } of copy.invoice) {
     const isDeleted = find('patient', patientId).archived;
     assert(!isDeleted || status !== 'issued', 'A deleted patient owes money');
+  }
+}
+
+export function assertCancellationsFollowDeletions(
+  copy,
+  { deletedPatientIds },
+) {
+  for (const visit of copy.appointment.filter(isCancelledByDeletion)) {
+    assert(
+      deletedPatientIds.has(visit.patientId),
+      `Visit ${visit.id} is cancelled, but patient ${visit.patientId} was never deleted on the server`,
+    );
   }
 }
 
