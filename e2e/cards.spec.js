@@ -1,5 +1,5 @@
 import { billingPractice } from '../test/server/billingScene.js';
-import { axeViolations } from './support/axe.js';
+import { findAxeViolations } from './support/axe.js';
 import { expect } from './support/fixtures.js';
 import { screenOf } from './support/screen.js';
 import { test } from './support/withGateway.js';
@@ -108,7 +108,7 @@ test('in every state the payer’s page passes axe, fits a small phone and loads
       'scrollWidth',
       SMALL_PHONE.width,
     );
-    expect(await axeViolations(payer)).toEqual([]);
+    expect(await findAxeViolations(payer)).toEqual([]);
   }
   await payer.close();
   expect(requested).toEqual(pages.map(([url]) => url));

@@ -1,5 +1,5 @@
-// Every screen and sheet, on a large phone and on a small one with large text.
-// Set TOUR_PICTURES to a folder to keep a picture of each stop.
+// Opens every screen and sheet in each configuration of PHONES.
+// Set TOUR_PICTURES to a directory to save a screenshot of each one.
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { syncChanged } from '../src/store/state/sync.js';
@@ -15,7 +15,8 @@ const { TOUR_PICTURES } = process.env;
 
 const PHONES = {
   large: { width: 430, notch: true },
-  small: { width: 320, fontScale: 2 },
+  small: { width: 320 },
+  'small-large-text': { width: 320, fontScale: 2 },
 };
 
 // It only frames other sheets.

@@ -1,5 +1,5 @@
 import { createAccount } from './accounts.js';
-import { axeViolations } from './axe.js';
+import { findAxeViolations } from './axe.js';
 
 // By width: the first iPhone SE, a small Android, an iPhone and a Pro Max.
 const HEIGHTS = { 320: 568, 360: 740, 390: 844, 430: 932 };
@@ -82,7 +82,8 @@ function controlsOf({ context, page, errors }, { server }) {
     setOnline: online => context.setOffline(!online),
     /** `{ url }` for each link opened, `{ message, title }` for each share. */
     opened: () => page.evaluate(() => window.footround.opened),
-    axe: () => axeViolations(page),
+    // Native scroll views are focusable, so that rule applies only to web pages.
+    axe: () => findAxeViolations(page, ['scrollable-region-focusable']),
     close: () => context.close(),
   };
 }
