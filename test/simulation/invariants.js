@@ -114,10 +114,7 @@ export function assertRecordsFit(copy) {
   }
 }
 
-export function assertCancellationsFollowDeletions(
-  copy,
-  { deletedPatientIds },
-) {
+export function assertCancellationsFollowDeletions(copy, deletedPatientIds) {
   for (const visit of copy.appointment.filter(isCancelledByDeletion)) {
     assert(
       deletedPatientIds.has(visit.patientId),

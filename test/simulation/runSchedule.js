@@ -171,7 +171,7 @@ async function settleAndCheck(world) {
   invariants.assertNumbersStand(copy, witness);
   invariants.assertMoneyAddsUp(copy);
   invariants.assertRecordsFit(copy);
-  invariants.assertCancellationsFollowDeletions(copy, witness);
+  invariants.assertCancellationsFollowDeletions(copy, server.deletedPatientIds);
   for (const link of witness.links) {
     await openLink(server.services, link.split('/').at(-1));
   }

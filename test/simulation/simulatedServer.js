@@ -41,7 +41,26 @@ export async function prepareEmptyDatabase(folder) {
   await services.close();
 }
 
-async function route(services, { method, url, params, data, headers }) {
+// A later write in the same batch can restore the patient, so an applied
+// deletion is visible only in the push results.
+async function pushAndRecordDeletions(
+  services,
+  session,
+  writes,
+  deletedPatientIds,
+) {
+  const response = await push(services, session, writes);
+  for (const [index, { type, id, data }] of writes.entries()) {
+    const isApplied = response.results[index].status === 'applied';
+    if (type === 'patient' && data.archived && isApplied) {
+      deletedPatientIds.add(id);
+    }
+  }
+  return response;
+}
+
+async function routeRequest(services, request, deletedPatientIds) {
+  const { method, url, params, data, headers } = request;
   const body = data && JSON.parse(data);
   if (url === '/auth/refresh') {
     return refreshSession(services, body.refreshToken);
@@ -56,7 +75,7 @@ async function route(services, { method, url, params, data, headers }) {
   }
   return method === 'get'
     ? JSON.parse(await pull(services, session, params.since, PAGE))
-    : push(services, session, body.writes);
+    : pushAndRecordDeletions(services, session, body.writes, deletedPatientIds);
 }
 
 export async function startSimulatedServer(folder, now) {
@@ -64,6 +83,7 @@ export async function startSimulatedServer(folder, now) {
     path.join(folder, name),
   );
   const fuse = createFuse();
+  const deletedPatientIds = new Set();
   let services;
 
   async function startFrom(file) {
@@ -84,14 +104,16 @@ export async function startSimulatedServer(folder, now) {
     get services() {
       return services;
     },
+    /** Ids of the patients whose deletion was ever applied. */
+    deletedPatientIds,
     signIn: () => startSession(services, EMAIL),
 
     /** The answer to a request, or null if the server died after that many writes. */
     async answer(request, writesBeforeDeath) {
       fuse.set(writesBeforeDeath);
       try {
-        const data = JSON.stringify(await route(services, request));
-        return { status: 200, data };
+        const body = await routeRequest(services, request, deletedPatientIds);
+        return { status: 200, data: JSON.stringify(body) };
       } catch (error) {
         if (error instanceof Killed) {
           return null;

@@ -12,8 +12,6 @@ export function createWitness() {
     saves: [],
     /** `type/id` of each record that a user removed. */
     removedKeys: new Set(),
-    /** Ids of the patients whose deletion the server has applied. */
-    deletedPatientIds: new Set(),
     /** Marks that may go: discarded on purpose, or lost with the server. */
     excusedMarks: new Set(),
     excuse: text =>
@@ -37,11 +35,6 @@ export function createWitness() {
     },
 
     async watchServer(server) {
-      for (const { id, archived } of await recordsOnServer(server, 'patient')) {
-        if (archived) {
-          witness.deletedPatientIds.add(id);
-        }
-      }
       for (const note of await recordsOnServer(server, 'note')) {
         if (note.status === 'locked') {
           const signed = { ...note, addenda: [] };
