@@ -32,7 +32,7 @@ test('finds Siân O’Neill without the accent, and with a curly apostrophe', as
 test('a search that finds nobody starts the new patient', async () => {
   await openList([aPatient()]);
   await search('ann price');
-  expect(screen.getByText('Nobody found')).toBeVisible();
+  expect(screen.getByText('No current patient found')).toBeVisible();
   await press('Add patient');
   expect(screen.getByLabelText('Last name')).toHaveDisplayValue('Price');
 });
@@ -53,7 +53,7 @@ test('a failed search is not shown as nobody found', async () => {
   await app.read(db => db.rows('DROP TABLE patientTerms'));
   await search('sian');
   expect(screen.getByText('Couldn’t load this')).toBeVisible();
-  expect(screen.queryByText('Nobody found')).toBeNull();
+  expect(screen.queryByText('No current patient found')).toBeNull();
 });
 
 test('a deleted patient can be found by search and restored', async () => {

@@ -1,7 +1,12 @@
 import { startFailed } from '../../src/store/state/session.js';
 import { syncChanged } from '../../src/store/state/sync.js';
 import { practiceStops } from './practiceStops.js';
-import { conflictScene, sampleScene, sceneOf } from './scene.js';
+import {
+  conflictScene,
+  createEdgeCaseScene,
+  sampleScene,
+  sceneOf,
+} from './scene.js';
 import { at, fill, goTo, next, pretend, sees } from './steps.js';
 
 const syncIs = (state, text) => next(pretend(syncChanged(state)), sees(text));
@@ -87,6 +92,23 @@ const trouble = {
     .opens('SignOutSheet', 'Some work has not synced'),
 };
 
+const edgeCases = {
+  'Deleted patient in search': at('Patients').after(
+    ({ page }) => page.getByRole('searchbox').fill('quarrington'),
+    sees('Deleted patients'),
+  ),
+  'Deleted profile': next(/Quarrington/, sees('Restore patient')),
+  'Unbilled treatment': at('WrapUp', 'uninvoiced').after(
+    sees('Add to invoice'),
+  ),
+  'Note with partial history': at('Appointment', 'bookedWithAlerts').after(
+    phone => phone.setOnline(false),
+    'Start visit',
+    pretend(syncChanged({ lastSyncedAt: null })),
+    sees(/^Earlier notes are still arriving/),
+  ),
+};
+
 const syncing = {
   'History banner': syncIs({ progress: 0.4 }, 'Bringing in your history'),
   'Paused banner': syncIs(
@@ -111,5 +133,6 @@ export const legs = [
     stops,
   })),
   { name: 'trouble', scene: conflictScene, stops: trouble },
+  { name: 'edge-cases', scene: createEdgeCaseScene, stops: edgeCases },
   { name: 'syncing', scene: sceneOf('empty'), stops: syncing },
 ];

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { aRecommendation, aWrite, anInvoice } from '../../test/builders.js';
+import {
+  aPatient,
+  aRecommendation,
+  aWrite,
+  anInvoice,
+} from '../../test/builders.js';
 import { createAccount } from '../support/accounts.js';
 
 const LOST = {
@@ -81,6 +86,29 @@ export async function conflictScene(stack) {
       at: new Date(stack.server.clock.now()).toISOString(),
     });
   }
+  return { account, params };
+}
+
+/** The sample, plus a deleted patient and a draft that omits its visit's treatments. */
+export async function createEdgeCaseScene(stack) {
+  const { account, params } = await sampleScene(stack);
+  await save(
+    account,
+    'patient',
+    aPatient({
+      firstName: 'Bartholomew-Maximilian',
+      lastName: 'Quarrington-Throckmorton',
+      archived: true,
+    }),
+  );
+  const { appointmentId } = params.uninvoiced;
+  const visits = await account.all('appointment');
+  const { patientId } = visits.find(visit => visit.id === appointmentId);
+  await save(
+    account,
+    'invoice',
+    anInvoice({ patientId, appointmentId, status: 'draft' }),
+  );
   return { account, params };
 }
 

@@ -24,7 +24,7 @@ const NO_PATIENTS = {
 
 const NO_MATCH = {
   icon: 'account-search-outline',
-  title: 'Nobody found',
+  title: 'No current patient found',
   hint: 'Try the start of a name, a postcode or a phone number.',
 };
 
