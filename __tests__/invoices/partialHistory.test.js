@@ -30,12 +30,11 @@ async function storeWithoutVisit(action) {
   return invoice;
 }
 
-test('a draft can be issued before its visit has arrived', async () => {
+test('issuing a draft is refused, with the cause, until its visit has arrived', async () => {
   const draft = await storeWithoutVisit(saveDraft);
-  expect(await scene.act(issueInvoice, draft)).toMatchObject({
-    status: 'issued',
-    number: 'FH-0001',
-  });
+  await expect(scene.act(issueInvoice, draft)).rejects.toThrow(
+    /visit has not reached this phone/,
+  );
 });
 
 test('an invoice can be voided before its visit has arrived', async () => {

@@ -16,7 +16,8 @@ async function assertStillDraft(tx, draft) {
     );
   }
   const visit = await tx.get('appointment', draft.appointmentId);
-  if (draft.appointmentId && !visit && !stored) {
+  // Without the visit, a second invoice for it could not be detected.
+  if (draft.appointmentId && !visit) {
     throw new RuleError(
       'missing',
       'This invoice’s visit has not reached this phone yet. Try again after it has synced.',
