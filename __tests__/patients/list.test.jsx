@@ -62,7 +62,7 @@ test('a deleted patient can be found by search and restored', async () => {
     lastName: 'Bevan',
     archived: true,
   });
-  const app = await openList([aPatient(), deleted]);
+  const app = await openList([deleted]);
   await search('bevan');
   expect(screen.getByText('Deleted patients')).toBeVisible();
   await press(/Tom Bevan/);
@@ -70,4 +70,18 @@ test('a deleted patient can be found by search and restored', async () => {
   expect(await app.get('patient', deleted.id)).toMatchObject({
     archived: false,
   });
+});
+
+test('a deleted patient’s profile has no editable sections', async () => {
+  await openList([aPatient({ archived: true })]);
+  await search('sian');
+  await press(/Siân O'Neill/);
+  expect(screen.getByText('Whole record')).toBeVisible();
+  for (const title of [
+    'Medical alerts',
+    'Consent to treatment',
+    'Medication',
+  ]) {
+    expect(screen.queryByText(title)).toBeNull();
+  }
 });

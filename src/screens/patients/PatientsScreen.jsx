@@ -10,7 +10,10 @@ import {
 } from '../../components/common/index.js';
 import { usePatientSearch } from '../../components/patients/usePatientSearch.js';
 import { useQuery } from '../../hooks/useQuery.js';
-import { patientCount } from '../../store/patients/patients.js';
+import {
+  hasDeletedPatients,
+  patientCount,
+} from '../../store/patients/patients.js';
 import { space } from '../../styles/theme.js';
 import { countOf } from '../../utils/words.js';
 import DeletedMatches from './components/DeletedMatches.jsx';
@@ -31,6 +34,7 @@ const NO_MATCH = {
 export default function PatientsScreen({ navigation }) {
   const search = usePatientSearch();
   const count = useQuery(patientCount).data;
+  const hasDeleted = useQuery(hasDeletedPatients).data;
   const open = useCallback(
     patientId => navigation.navigate('Patient', { patientId }),
     [navigation],
@@ -43,7 +47,7 @@ export default function PatientsScreen({ navigation }) {
       subtitle={count ? countOf(count, 'patient') : null}
       scroll={false}
       pinned={
-        count !== 0 && (
+        (count !== 0 || hasDeleted) && (
           <SearchField
             label="Name, postcode or phone"
             value={search.text}
@@ -65,11 +69,11 @@ export default function PatientsScreen({ navigation }) {
             <ScrollBody>
               <DeletedMatches text={found.text} onOpen={open} />
               <EmptyState
-                {...(count && found.text ? NO_MATCH : NO_PATIENTS)}
+                {...(found.text ? NO_MATCH : NO_PATIENTS)}
                 action={{
                   label: 'Add patient',
                   icon: 'plus',
-                  onPress: () => add(count ? found.text : ''),
+                  onPress: () => add(found.text),
                 }}
               />
             </ScrollBody>

@@ -17,6 +17,13 @@ export const patientCount = defineQuery(['patient'], async db => {
   return count;
 });
 
+export const hasDeletedPatients = defineQuery(['patient'], async db => {
+  const rows = await db.rows(
+    'SELECT 1 FROM patients WHERE archived = 1 LIMIT 1',
+  );
+  return rows.length > 0;
+});
+
 /** The other patients who may be this `{ id?, firstName, lastName, dob }`. */
 export const likelyDuplicates = defineQuery(['patient'], async (db, person) => {
   const sameBirthday = await db.records(

@@ -63,7 +63,7 @@ export default function Profile({ patient }) {
     >
       {!listed && <DeletedNotice patient={patient} />}
       <ProfileHeader patient={patient} />
-      <PatientAlerts patient={patient} />
+      {listed && <PatientAlerts patient={patient} />}
       <ProfileSections patient={patient} />
     </Screen>
   );

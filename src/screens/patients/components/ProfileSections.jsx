@@ -45,8 +45,9 @@ export default function ProfileSections({ patient }) {
       ) : (
         <>
           <ContactRows patient={patient} />
-          <ConsentRows patient={patient} />
-          <HealthRows patient={patient} />
+          {/* An edit would resend `archived`, overriding a restore on another phone. */}
+          {!patient.archived && <ConsentRows patient={patient} />}
+          {!patient.archived && <HealthRows patient={patient} />}
           <RecordRow patient={patient} />
           {!patient.archived && <DeleteButton patient={patient} />}
         </>
