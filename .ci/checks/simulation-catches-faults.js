@@ -33,7 +33,7 @@ const BROKEN_RULES = {
   },
   'a failed patient deletion cancels no visit': {
     file: 'merge/mergeWrites.js',
-    from: 'revertCancellations(set, id);',
+    from: 'revertCancellations(set, readable, id, context);',
     to: '',
   },
   'a pull never overwrites a queued edit': {

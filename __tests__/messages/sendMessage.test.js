@@ -202,7 +202,7 @@ describe.each(['ios', 'android'])('on %s', platform => {
     await phone.syncNow();
     phone.device.connectivity.set(false);
     const entry = await send(reminder);
-    expect(await phone.store.sync.nextBatch()).toMatchObject([
+    expect(await phone.store.sync.getNextBatch()).toMatchObject([
       { type: 'message', data: entry },
     ]);
   });

@@ -1,7 +1,7 @@
 import { v7 as uuid } from 'uuid';
 import { createConnection } from './connection.js';
 import { migrate } from './migrate.js';
-import { countOutbox, enqueueEverything, nextBatch } from './outbox.js';
+import { countOutbox, enqueueEverything, getNextBatch } from './outbox.js';
 import {
   invoicesWantingLinks,
   storeLink,
@@ -94,7 +94,8 @@ export async function openStore({
       state: () => state,
       saveState,
       counts: () => connection.read(countOutbox),
-      nextBatch: () => connection.read(sql => nextBatch(sql, state.deviceId)),
+      getNextBatch: () =>
+        connection.read(sql => getNextBatch(sql, state.deviceId)),
       // With no cursor, a phone would not notice a restore that lost its writes.
       receiveResults: (writes, results, firstCursor = null) =>
         change(sql => receiveResults(sql, writes, results, practitionerId), {

@@ -5,13 +5,15 @@ import { toWire } from '@footround/domain/merge/writes';
 import { TYPE_NAMES } from '@footround/domain/records/types';
 import { findRecords, tableOf } from './tables.js';
 
+const DELETION_RANK = TYPE_NAMES.length;
+
 // Parents are sent first. A patient deletion is sent after the payments that
 // permit it, and with its cancellations, which the server reverts if it fails.
 function getSendRank({ type, data }, base) {
   const isDeletion =
     (type === 'patient' && data.archived && base) ||
     (type === 'appointment' && isCancelledByDeletion(data));
-  return isDeletion ? TYPE_NAMES.length : TYPE_NAMES.indexOf(type);
+  return isDeletion ? DELETION_RANK : TYPE_NAMES.indexOf(type);
 }
 
 /** Queues local changes. The first one notes the copy that the server has. */
@@ -65,16 +67,24 @@ export async function withRecords(sql, entries) {
   });
 }
 
-/** The next writes to send: as many as one request may hold. */
-export async function nextBatch(sql, deviceId) {
+// Deletions start a new batch, so that a long queue cannot put a batch boundary
+// between a deletion and its cancellations.
+function deferDeletions(entries) {
+  const otherEntries = entries.filter(entry => entry.rank !== DELETION_RANK);
+  return otherEntries.length > 0 ? otherEntries : entries;
+}
+
+/** Returns the next writes to send, within the count and size limits of a request. */
+export async function getNextBatch(sql, deviceId) {
   const entries = await sql(
-    `SELECT seq, type, id, base, removedAt FROM outbox
+    `SELECT seq, type, id, rank, base, removedAt FROM outbox
      WHERE refusal IS NULL ORDER BY rank, seq LIMIT ?`,
     [LIMITS.batchWrites],
   );
   const writes = [];
   let size = 0;
-  for (const { record, base, seq } of await withRecords(sql, entries)) {
+  const candidates = await withRecords(sql, deferDeletions(entries));
+  for (const { record, base, seq } of candidates) {
     const write = { ...record, base, origin: { device: deviceId, seq } };
     size += JSON.stringify(write).length;
     if (writes.length && size > LIMITS.batchChars) {

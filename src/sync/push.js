@@ -16,7 +16,7 @@ async function sendWhatFits(backend, writes) {
 export async function push(store, backend) {
   let anyTaken = false;
   for (;;) {
-    const batch = await store.sync.nextBatch();
+    const batch = await store.sync.getNextBatch();
     if (!batch.length) {
       return anyTaken;
     }

@@ -165,6 +165,20 @@ test('a refused deletion leaves the visits booked, even if the queue spans batch
   }
 });
 
+test('a deletion and its cancellations are sent in a batch of their own', async () => {
+  const start = toInstant(Date.now() + DAY_MS);
+  await save(a, 'appointment', anAppointment({ patientId: patient.id, start }));
+  await save(a, 'message', aMessage({ patientId: patient.id }));
+  await a.store.act(deletePatient, patient.id);
+
+  const pushSpy = jest.fn(a.backend.push);
+  await push(a.store, { push: pushSpy });
+  const typesPerBatch = pushSpy.mock.calls.map(([writes]) =>
+    writes.map(write => write.type),
+  );
+  expect(typesPerBatch).toEqual([['message'], ['patient', 'appointment']]);
+});
+
 test.each([
   ['a timeout', () => server.fail(/payment-link/)],
   ['status 503', () => server.refuse(/payment-link/, 503)],

@@ -1,5 +1,5 @@
 // User operations, run through the app's store actions. Each receives
-// `pick(table, condition)` to select a record, and a unique `mark` to write.
+// `pick(table, condition)` to select a record, and a unique `marker` to write.
 import { DAY_MS, MINUTE_MS, toInstant } from '@footround/domain/days';
 import { newDraft } from '@footround/domain/invoices/drafting';
 import { consentFields } from '@footround/domain/patients/consent';
@@ -30,16 +30,16 @@ const slot = (tx, choice) =>
     (Math.floor(tx.now() / DAY_MS) + 2) * DAY_MS + choice * 60 * MINUTE_MS,
   );
 
-async function typeIntoNote(tx, { pick, mark }) {
+async function typeIntoNote(tx, { pick, marker }) {
   const { id } = await pick(...STARTED);
   const bases = (await tx.get('note', id)) ?? { subjective: '' };
-  const subjective = `${bases.subjective} ${mark}`;
+  const subjective = `${bases.subjective} ${marker}`;
   const edits = { subjective, objective: 'O', assessment: 'A', plan: 'P' };
   return notes.saveDraft(tx, { id, edits, bases });
 }
 
-async function draftFor(tx, visit, { mark, choice }) {
-  const lines = [{ description: mark, qty: 1, unitMinor: 3000 + choice }];
+async function draftFor(tx, visit, { marker, choice }) {
+  const lines = [{ description: marker, qty: 1, unitMinor: 3000 + choice }];
   const stored = await tx.get('invoice', visit.invoiceId);
   const practice = await tx.practice();
   const patient = await tx.get('patient', visit.patientId);
@@ -49,23 +49,24 @@ async function draftFor(tx, visit, { mark, choice }) {
 }
 
 export const ACTIONS = {
-  editPractice: (tx, { mark }) => savePractice(tx, { bankAccountName: mark }),
+  editPractice: (tx, { marker }) =>
+    savePractice(tx, { bankAccountName: marker }),
   async raiseInvoiceSequence(tx, { choice }) {
     const { nextInvoiceSeq } = await tx.practice();
     await savePractice(tx, { nextInvoiceSeq: nextInvoiceSeq + choice });
   },
 
-  addPatient: (tx, { mark }) =>
+  addPatient: (tx, { marker }) =>
     savePatient(
       tx,
-      aPatient({ id: tx.newId(), lastName: mark, consentTreatment: true }),
+      aPatient({ id: tx.newId(), lastName: marker, consentTreatment: true }),
     ),
-  async addAlert(tx, { pick, mark }) {
+  async addAlert(tx, { pick, marker }) {
     const { id, alerts } = await pick(...LISTED);
-    await savePatient(tx, { id, alerts: [...alerts, mark] });
+    await savePatient(tx, { id, alerts: [...alerts, marker] });
   },
-  async editPatient(tx, { pick, mark }) {
-    await savePatient(tx, { id: (await pick(...LISTED)).id, gpName: mark });
+  async editPatient(tx, { pick, marker }) {
+    await savePatient(tx, { id: (await pick(...LISTED)).id, gpName: marker });
   },
   async toggleConsent(tx, { pick }) {
     const { id, consentMessaging } = await pick(...LISTED);
@@ -90,20 +91,20 @@ export const ACTIONS = {
     );
     await diary.bookVisits(tx, { patientId, starts });
   },
-  async cancelSeries(tx, { pick, mark }) {
+  async cancelSeries(tx, { pick, marker }) {
     const { id } = await pick(
       'appointments',
       "status = 'booked' AND seriesId IS NOT NULL",
     );
-    await diary.cancelVisit(tx, { id, reason: mark, following: true });
+    await diary.cancelVisit(tx, { id, reason: marker, following: true });
   },
   markNoShow: async (tx, { pick }) =>
     diary.markNoShow(tx, (await pick(...BOOKED)).id),
-  addTimeOff: (tx, { mark, choice }) =>
+  addTimeOff: (tx, { marker, choice }) =>
     diary.saveTimeOff(tx, {
       start: slot(tx, choice),
       end: slot(tx, choice + 1),
-      reason: mark,
+      reason: marker,
     }),
   removeTimeOff: async (tx, { pick }) =>
     diary.removeTimeOff(tx, (await pick('timeOffs')).id),
@@ -111,9 +112,9 @@ export const ACTIONS = {
     const { id } = await pick(...BOOKED);
     await diary.moveVisit(tx, { id, start: slot(tx, choice) });
   },
-  async cancel(tx, { pick, mark }) {
+  async cancel(tx, { pick, marker }) {
     const { id } = await pick(...BOOKED);
-    await diary.cancelVisit(tx, { id, reason: mark });
+    await diary.cancelVisit(tx, { id, reason: marker });
   },
   start: async (tx, { pick }) =>
     diary.startVisit(tx, (await pick(...BOOKED)).id),
@@ -123,18 +124,18 @@ export const ACTIONS = {
   writeNote: typeIntoNote,
   lockNote: async (tx, how) =>
     notes.lockNote(tx, (await typeIntoNote(tx, how)).id),
-  async addAddendum(tx, { pick, mark }) {
+  async addAddendum(tx, { pick, marker }) {
     const { id: noteId } = await pick('notes', "status = 'locked'");
-    await notes.addAddendum(tx, { noteId, text: mark });
+    await notes.addAddendum(tx, { noteId, text: marker });
   },
-  addTemplate: (tx, { mark }) =>
-    wording.saveNoteTemplate(tx, { name: mark, plan: mark }),
+  addTemplate: (tx, { marker }) =>
+    wording.saveNoteTemplate(tx, { name: marker, plan: marker }),
   removeTemplate: async (tx, { pick }) =>
     wording.removeNoteTemplate(tx, (await pick('noteTemplates')).id),
 
-  async addRecommendation(tx, { pick, mark }) {
+  async addRecommendation(tx, { pick, marker }) {
     const { id: patientId } = await pick(...LISTED);
-    const fields = aRecommendation({ id: undefined, patientId, title: mark });
+    const fields = aRecommendation({ id: undefined, patientId, title: marker });
     await recommendations.saveRecommendation(tx, fields);
   },
   async acceptRecommendation(tx, { pick }) {
@@ -155,10 +156,10 @@ export const ACTIONS = {
   async issueDraft(tx, { pick }) {
     await invoices.issueInvoice(tx, await pick('invoices', "status = 'draft'"));
   },
-  async voidInvoice(tx, { pick, mark, choice }) {
+  async voidInvoice(tx, { pick, marker, choice }) {
     const { id: invoiceId } = await pick(...STANDING);
     const money = ['refund', 'mistake', 'moved'][choice % 3];
-    await invoices.voidInvoice(tx, { invoiceId, reason: mark, money });
+    await invoices.voidInvoice(tx, { invoiceId, reason: marker, money });
   },
   async pay(tx, { pick, choice }) {
     const { id: invoiceId, totalMinor } = await pick(...STANDING);
@@ -169,18 +170,23 @@ export const ACTIONS = {
       tender: 'cash',
     });
   },
-  async reverse(tx, { pick, mark }) {
+  async reverse(tx, { pick, marker }) {
     const { id, amountMinor } = await pick('payments', 'amountMinor > 0');
-    const refund = { paymentId: id, amountMinor, kind: 'refund', reason: mark };
+    const refund = {
+      paymentId: id,
+      amountMinor,
+      kind: 'refund',
+      reason: marker,
+    };
     await payments.reversePayment(tx, refund);
   },
 
-  async message(tx, { pick, mark }) {
+  async message(tx, { pick, marker }) {
     await logHandover(tx, {
       id: tx.newId(),
       patientId: (await pick(...LISTED)).id,
       channel: 'sms',
-      body: mark,
+      body: marker,
       sentAt: toInstant(tx.now()),
     });
   },

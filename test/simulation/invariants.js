@@ -1,7 +1,7 @@
 // Invariants that must hold once every phone has converged with the server.
 import assert from 'node:assert/strict';
 import { isCancelledByDeletion } from '@footround/domain/merge/deletionCascade';
-import { marksIn } from './witness.js';
+import { extractMarkers } from './witness.js';
 
 const sum = payments =>
   payments.reduce((total, { amountMinor }) => total + amountMinor, 0);
@@ -12,23 +12,23 @@ const assertDistinct = (values, what) =>
 const reported = (copy, kind, recordId) =>
   copy.conflict
     .filter(each => each.kind === kind && each.recordId === recordId)
-    .flatMap(each => marksIn(each.lost));
+    .flatMap(each => extractMarkers(each.lost));
 
 // For each type, what a saved version held that the kept one has lost.
 const LOSSES = {
   note(saved, kept, copy) {
     const known = [
-      ...marksIn(kept?.subjective ?? ''),
+      ...extractMarkers(kept?.subjective ?? ''),
       ...reported(copy, 'noteText', saved.id),
       ...(kept?.addenda ?? []).map(addendum => addendum.text),
     ];
     return [
-      ...marksIn(saved.subjective),
+      ...extractMarkers(saved.subjective),
       ...saved.addenda.map(addendum => addendum.text),
       ...(saved.status === 'locked' && kept?.status !== 'locked'
         ? ['lock']
         : []),
-    ].filter(mark => !known.includes(mark));
+    ].filter(marker => !known.includes(marker));
   },
   patient(saved, kept, copy) {
     const known = [
@@ -54,7 +54,7 @@ const wholeRecord = (saved, kept) => (kept ? [] : ['all']);
 /** Each save is on the server, or listed as refused on the phone that made it. */
 export function assertNothingLost(
   copy,
-  { saves, excusedMarks, removedKeys },
+  { saves, ignoredMarkers, removedKeys },
   refused,
 ) {
   for (const { phone, type, data } of saves) {
@@ -66,7 +66,7 @@ export function assertNothingLost(
       write => write.type === type && write.id === data.id,
     );
     const lost = (LOSSES[type] ?? wholeRecord)(data, kept, copy).filter(
-      mark => !excusedMarks.has(mark),
+      marker => !ignoredMarkers.has(marker),
     );
     assert(isListed || !lost.length, `Lost from ${type} ${data.id}: ${lost}`);
   }

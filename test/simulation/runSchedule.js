@@ -20,12 +20,12 @@ const OPENING = [
   ...['lockNote', 'writeNote', 'issue', 'pay', 'draftInvoice'],
 ];
 
-async function openWorld(folder, phoneCount) {
+async function openWorld(directory, phoneCount) {
   const clock = {
     time: Date.parse('2027-03-16T09:00Z'),
     now: () => clock.time,
   };
-  const server = await startSimulatedServer(folder, clock.now);
+  const server = await startSimulatedServer(directory, clock.now);
   const network = createNetwork(server);
   const world = {
     clock,
@@ -37,12 +37,12 @@ async function openWorld(folder, phoneCount) {
   for (const name of ['a', 'b', 'c'].slice(0, phoneCount)) {
     world.phones.push(await startSimulatedPhone(name, world));
   }
-  return { ...world, marksMade: 0 };
+  return { ...world, markerCount: 0 };
 }
 
 async function act(world, { phone, action, choice }) {
   const { witness } = world;
-  const mark = `<${(world.marksMade += 1)}>`;
+  const marker = `<${(world.markerCount += 1)}>`;
   const saves = [];
   const discarded = [];
   const removedKeys = [];
@@ -70,7 +70,7 @@ async function act(world, { phone, action, choice }) {
     const save = async (type, fields) => (await saveAll(type, [fields]))[0];
     await ACTIONS[action](
       { ...tx, save, saveAll, remove },
-      { pick, mark, choice },
+      { pick, marker, choice },
     );
     return true;
   }
@@ -78,7 +78,7 @@ async function act(world, { phone, action, choice }) {
   try {
     if (await phone.act(watched)) {
       witness.saves.push(...saves);
-      discarded.forEach(witness.excuse);
+      discarded.forEach(witness.ignoreMarkers);
       removedKeys.forEach(key => witness.removedKeys.add(key));
     }
   } catch (error) {
@@ -184,9 +184,9 @@ async function settleAndCheck(world) {
   }
 }
 
-/** Plays one schedule in `folder`, and throws if an invariant is violated. */
-export async function runSchedule(folder, { phoneCount, steps }) {
-  const world = await openWorld(folder, phoneCount);
+/** Runs one schedule in `directory`, and throws if an invariant is violated. */
+export async function runSchedule(directory, { phoneCount, steps }) {
+  const world = await openWorld(directory, phoneCount);
   try {
     await world.phones[0].act(savePractice, aPractice());
     for (const [choice, action] of OPENING.entries()) {

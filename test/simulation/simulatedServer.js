@@ -36,8 +36,8 @@ async function open(databaseUrl, now) {
 }
 
 /** Migrates a database once, for every schedule to start from a copy. */
-export async function prepareEmptyDatabase(folder) {
-  const services = await open(path.join(folder, 'empty'), Date.now);
+export async function prepareEmptyDatabase(directory) {
+  const services = await open(path.join(directory, 'empty'), Date.now);
   await services.close();
 }
 
@@ -78,9 +78,9 @@ async function routeRequest(services, request, deletedPatientIds) {
     : pushAndRecordDeletions(services, session, body.writes, deletedPatientIds);
 }
 
-export async function startSimulatedServer(folder, now) {
+export async function startSimulatedServer(directory, now) {
   const [empty, live, backup] = ['empty', 'live', 'backup'].map(name =>
-    path.join(folder, name),
+    path.join(directory, name),
   );
   const fuse = createFuse();
   const deletedPatientIds = new Set();

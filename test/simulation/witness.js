@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { recordsOnPhone, recordsOnServer } from './copies.js';
 
-export const marksIn = text => text.match(/<\d+>/g) ?? [];
+export const extractMarkers = text => text.match(/<\d+>/g) ?? [];
 
 export function createWitness() {
   let lockedNotes = new Map();
@@ -12,10 +12,12 @@ export function createWitness() {
     saves: [],
     /** `type/id` of each record that a user removed. */
     removedKeys: new Set(),
-    /** Marks that may go: discarded on purpose, or lost with the server. */
-    excusedMarks: new Set(),
-    excuse: text =>
-      marksIn(text).forEach(mark => witness.excusedMarks.add(mark)),
+    /** Markers that may be absent: discarded on purpose, or lost with the server. */
+    ignoredMarkers: new Set(),
+    ignoreMarkers: text =>
+      extractMarkers(text).forEach(marker =>
+        witness.ignoredMarkers.add(marker),
+      ),
     /** Each `{ id, number }` that a phone has shown as confirmed. */
     confirmedNumbers: new Map(),
     links: new Set(),
@@ -56,7 +58,7 @@ export function createWitness() {
       // A conflict that no phone has pulled yet has no one to put it back.
       for (const { id, lost } of await recordsOnServer(server, 'conflict')) {
         if (!held.some(conflict => conflict.id === id)) {
-          witness.excuse(lost);
+          witness.ignoreMarkers(lost);
         }
       }
       // Nor can the server hold to a lock until a phone has brought it back.

@@ -1,8 +1,10 @@
 import { anAppointment, anInvoice } from '../../../test/builders.js';
-import { mergeScene } from '../../../test/mergeScene.js';
+import { at, mergeScene } from '../../../test/mergeScene.js';
 import { CANCELLED_BY_DELETION } from './deletionCascade.js';
 
 const DELETION_MINUTE = 5;
+const FROM_FIRST_VERSION = { base: at(0) };
+const NEW_START = '2027-03-20T10:00:00.000Z';
 const BOOKED = { status: 'booked', cancelReason: null };
 
 let scene;
@@ -23,6 +25,7 @@ async function sendDeletion(visit) {
       'appointment',
       { ...visit, ...CANCELLED_BY_DELETION },
       DELETION_MINUTE,
+      FROM_FIRST_VERSION,
     ),
   ]);
   return scene.data('appointment', visit.id);
@@ -58,4 +61,32 @@ test('a rejected deletion does not revert the cancellations of an earlier one', 
   );
   await issueInvoice();
   expect(await sendDeletion(scene.visit)).toMatchObject(CANCELLED_BY_DELETION);
+});
+
+test('a rejected deletion keeps a reschedule made on the same phone', async () => {
+  await issueInvoice();
+  const stored = await sendDeletion({ ...scene.visit, start: NEW_START });
+  expect(stored).toMatchObject({ ...BOOKED, start: NEW_START });
+});
+
+test('a rejected deletion keeps a reschedule made on another phone', async () => {
+  await issueInvoice();
+  await scene.b.save('appointment', { ...scene.visit, start: NEW_START }, 2);
+  expect(await sendDeletion(scene.visit)).toMatchObject({
+    ...BOOKED,
+    start: NEW_START,
+  });
+});
+
+test('a rejected deletion does not supersede an older edit that syncs later', async () => {
+  await issueInvoice();
+  await sendDeletion(scene.visit);
+  const cancellation = { status: 'cancelled', cancelReason: 'In hospital' };
+  await scene.b.save(
+    'appointment',
+    { ...scene.visit, ...cancellation },
+    2,
+    FROM_FIRST_VERSION,
+  );
+  expect(scene.data('appointment', scene.visit.id)).toMatchObject(cancellation);
 });

@@ -86,7 +86,7 @@ function mergeBatch(records, writes, context) {
   applyAll(deletions);
   for (const { id } of deletions) {
     if (!set.data('patient', id).archived) {
-      revertCancellations(set, id);
+      revertCancellations(set, readable, id, context);
     }
   }
 
