@@ -34,7 +34,9 @@ const NO_MATCH = {
 export default function PatientsScreen({ navigation }) {
   const search = usePatientSearch();
   const count = useQuery(patientCount).data;
-  const hasDeleted = useQuery(hasDeletedPatients).data;
+  const hasDeleted = useQuery(hasDeletedPatients, undefined, {
+    skip: count !== 0,
+  }).data;
   const open = useCallback(
     patientId => navigation.navigate('Patient', { patientId }),
     [navigation],

@@ -6,7 +6,8 @@ import { workingInvoice } from './details.js';
 import { getTreatmentLines } from './lookups.js';
 
 async function getUnbilledLines(db, invoice) {
-  if (invoice.status !== 'draft') {
+  // A draft with no `id` was just built from the note, so it omits nothing.
+  if (invoice.status !== 'draft' || !invoice.id) {
     return [];
   }
   const treatmentLines = await getTreatmentLines(db, invoice.appointmentId);
