@@ -39,6 +39,12 @@ export function describeAlert({ alert, label, detail }) {
   return alert === 'other' ? detail : `${label}: ${detail}`;
 }
 
+const padWords = text => ` ${text.replace(/[,;:.()/\n]/g, ' $& ')} `;
+
+/** True if `text` contains `detail` as whole words: "peanuts" does not contain "nuts". */
+export const containsDetail = (text, detail) =>
+  detail === '' || padWords(text).includes(padWords(detail));
+
 /** Until this is so, no alerts means "Not asked", never "None". */
 export const alertsAsked = patient =>
   patient.alerts.length > 0 || Boolean(patient.alertsAskedAt);

@@ -1,5 +1,6 @@
 import { toInstant, utcDay } from '../../days.js';
 import { isUnpaid } from '../../invoices/balance.js';
+import { containsDetail } from '../../patients/alerts.js';
 import { consentsReplaced } from '../../patients/consent.js';
 import { birthDateProblem, fullName } from '../../records/patient.js';
 import { RuleError } from '../../RuleError.js';
@@ -8,7 +9,8 @@ function reportLosses(loser, winner, report) {
   const alerts = loser.alerts.filter(
     alert =>
       !winner.alerts.includes(alert) ||
-      !String(winner.alertDetails[alert] ?? '').includes(
+      !containsDetail(
+        String(winner.alertDetails[alert] ?? ''),
         loser.alertDetails[alert] ?? '',
       ),
   );

@@ -35,3 +35,17 @@ test('a withdrawal that a stale phone overwrites stays on record', async () => {
   await b.save('patient', answering(GIVEN), 3);
   expect(earlier()).toEqual([WITHDRAWN]);
 });
+
+test('a lost alert detail is reported even if it is a substring of the winning one', async () => {
+  const { a, b, patient, conflicts } = await mergeScene();
+  const buildEdit = detail => ({
+    ...patient,
+    alerts: ['allergies'],
+    alertDetails: { allergies: detail },
+  });
+  await a.save('patient', buildEdit('nuts'), 1);
+  await b.save('patient', buildEdit('peanuts'), 2);
+  expect(conflicts()).toMatchObject([
+    { kind: 'alerts', lost: { alertDetails: { allergies: 'nuts' } } },
+  ]);
+});
