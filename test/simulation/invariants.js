@@ -57,7 +57,8 @@ export function assertNothingLost(
   { saves, ignoredMarkers, removedKeys },
   refused,
 ) {
-  for (const { phone, type, data } of saves) {
+  const expectedSaves = saves.filter(save => !save.isDiscarded);
+  for (const { phone, type, data } of expectedSaves) {
     const kept = copy[type].find(record => record.id === data.id);
     if (!LOSSES[type] && removedKeys.has(`${type}/${data.id}`)) {
       continue;

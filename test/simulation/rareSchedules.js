@@ -58,6 +58,13 @@ const STEPS = {
     act(1, 'discardInvoice', 6),
     sync(1, 'replyLost'),
   ],
+  'a duplicate request applies a payment that was refused and then discarded': [
+    restore,
+    act(1, 'pay', 0),
+    sync(1),
+    sync(1, 'requestRepeated', null, 'replyLate'),
+    { kind: 'discardRefusedWrite', phone: 1 },
+  ],
   'the server is restored again between an upload and its pull': [
     restore,
     sync(0),

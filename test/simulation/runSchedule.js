@@ -92,11 +92,14 @@ async function act(world, { phone, action, choice }) {
 async function discardRefusedWrite({ witness }, { phone }) {
   const write = await phone.discardRefusedWrite();
   if (write) {
-    const isDiscarded = save =>
+    const matchesWrite = save =>
       save.phone === phone.name &&
       save.type === write.type &&
       save.data.id === write.id;
-    witness.saves = witness.saves.filter(save => !isDiscarded(save));
+    // The save stays listed: a delayed duplicate of its request can still apply it.
+    for (const save of witness.saves.filter(matchesWrite)) {
+      save.isDiscarded = true;
+    }
   }
 }
 

@@ -8,7 +8,7 @@ export function createWitness() {
   let lockedNotes = new Map();
   let lockedAtBackup = new Map();
   const witness = {
-    /** Each record that a phone said was saved, as `{ phone, type, data }`. */
+    /** Each record that a phone said was saved, as `{ phone, type, data, isDiscarded? }`. */
     saves: [],
     /** `type/id` of each record that a user removed. */
     removedKeys: new Set(),
