@@ -23,7 +23,8 @@ export function createBackend(options) {
 
     pull: since =>
       call({ url: '/sync', params: { since }, expects: 'records' }),
-    push: writes => post('/sync', { writes }, { expects: 'results' }),
+    push: (writes, since) =>
+      post('/sync', { writes, since }, { expects: 'results' }),
 
     createPaymentLink: invoiceId =>
       post(`/invoices/${invoiceId}/payment-link`, {}, { expects: 'url' }),

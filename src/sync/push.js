@@ -1,14 +1,15 @@
 const TOO_LARGE = 413;
 
 // The server, or a proxy before it, may take less than a whole batch.
-async function sendWhatFits(backend, writes) {
+async function sendBatch(backend, writes, cursor) {
   try {
-    return { ...(await backend.push(writes)), writes };
+    return { ...(await backend.push(writes, cursor)), writes };
   } catch (error) {
     if (error.status !== TOO_LARGE || writes.length === 1) {
       throw error;
     }
-    return sendWhatFits(backend, writes.slice(0, Math.ceil(writes.length / 2)));
+    const firstHalf = writes.slice(0, Math.ceil(writes.length / 2));
+    return sendBatch(backend, firstHalf, cursor);
   }
 }
 
@@ -20,7 +21,12 @@ export async function push(store, backend) {
     if (!batch.length) {
       return anyTaken;
     }
-    const { writes, results, firstCursor } = await sendWhatFits(backend, batch);
+    const { cursor } = store.sync.state();
+    const { writes, results, firstCursor } = await sendBatch(
+      backend,
+      batch,
+      cursor,
+    );
     await store.sync.receiveResults(writes, results, firstCursor);
     anyTaken ||= results.some(result => result.status !== 'rejected');
   }

@@ -65,6 +65,15 @@ const STEPS = {
     sync(1, 'requestRepeated', null, 'replyLate'),
     { kind: 'discardRefusedWrite', phone: 1 },
   ],
+  'an edit is queued at a restore, and the upload is interrupted': [
+    act(1, 'issue', 2),
+    sync(1),
+    restore,
+    act(1, 'voidInvoice', 3),
+    sync(1),
+    sync(1, null, 'requestLost'),
+    { kind: 'discardRefusedWrite', phone: 1 },
+  ],
   'the server is restored again between an upload and its pull': [
     restore,
     sync(0),

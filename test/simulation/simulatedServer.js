@@ -46,11 +46,11 @@ export async function prepareEmptyDatabase(directory) {
 async function pushAndRecordDeletions(
   services,
   session,
-  writes,
+  body,
   deletedPatientIds,
 ) {
-  const response = await push(services, session, writes);
-  for (const [index, { type, id, data }] of writes.entries()) {
+  const response = await push(services, session, body);
+  for (const [index, { type, id, data }] of body.writes.entries()) {
     const isApplied = response.results[index].status === 'applied';
     if (type === 'patient' && data.archived && isApplied) {
       deletedPatientIds.add(id);
@@ -75,7 +75,7 @@ async function routeRequest(services, request, deletedPatientIds) {
   }
   return method === 'get'
     ? JSON.parse(await pull(services, session, params.since, PAGE))
-    : pushAndRecordDeletions(services, session, body.writes, deletedPatientIds);
+    : pushAndRecordDeletions(services, session, body, deletedPatientIds);
 }
 
 export async function startSimulatedServer(directory, now) {

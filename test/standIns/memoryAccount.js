@@ -70,6 +70,7 @@ export function memoryAccount(publicUrl) {
 
   return {
     practitionerId,
+    readCursor: cursor => readCursor(cursor, { epoch, counter }),
     firstCursor: () => writeCursor(epoch, { stage: 'changes', after: 0 }),
     push: (writes, context) => inTurn(push, writes, context),
     pull,

@@ -74,9 +74,12 @@ export function memoryBackend({ url = 'https://footround.test' } = {}) {
         ...session.practice.pull(params?.since),
         serverTime: serverTime(),
       }),
-    'POST /sync': async ({ session, body: { writes } }) => {
+    'POST /sync': async ({ session, body: { writes, since } }) => {
       if (!Array.isArray(writes)) {
         return refusal(400, 'invalid', 'writes: Give a list');
+      }
+      if (since) {
+        session.practice.readCursor(since);
       }
       if (writes.length > LIMITS.batchWrites) {
         return refusal(413, 'too_many_writes', 'Send fewer writes at once.');

@@ -7,7 +7,10 @@ import { pull } from './pull.js';
 import { push } from './push.js';
 
 // Each write is checked by the merge, so that a bad one is rejected alone.
-const batch = z.object({ writes: z.custom(Array.isArray, 'Give a list') });
+const batch = z.object({
+  writes: z.custom(Array.isArray, 'Give a list'),
+  since: z.string().nullish(),
+});
 
 export const sync = {
   routes({ router, signedIn }, services) {
@@ -21,8 +24,8 @@ export const sync = {
       signedIn,
       jsonBody(LIMITS.bodyBytes),
       async (req, res) => {
-        const { writes } = readInput(batch, req.body);
-        res.json(await push(services, req.session, writes));
+        const body = readInput(batch, req.body);
+        res.json(await push(services, req.session, body));
       },
     );
   },

@@ -11,6 +11,7 @@ import {
 import { onPostgres } from '../../../test/server/testDatabase.js';
 import { startTestServer } from '../../../test/server/testServer.js';
 import { authenticate } from '../auth/sessions.js';
+import { newEpoch, writeCursor } from './cursor.js';
 import { pull } from './pull.js';
 
 let server;
@@ -124,6 +125,16 @@ test('a cursor from beyond what the server holds means it was restored', async (
     params: { since: `${cursor}0` },
   });
   expect(data.error.code).toBe('server_restored');
+});
+
+test('a push with a cursor from before a restore stores nothing', async () => {
+  const user = await server.signIn();
+  const { data } = await user.http.post('/sync', {
+    writes: [aWrite('patient', aPatient())],
+    since: writeCursor(newEpoch(), { stage: 'changes', after: 0 }),
+  });
+  expect(data.error.code).toBe('server_restored');
+  expect(await user.all('patient')).toEqual([]);
 });
 
 test('a pull never skips a write that is slow to commit', async () => {
