@@ -74,6 +74,16 @@ const STEPS = {
     sync(1, null, 'requestLost'),
     { kind: 'discardRefusedWrite', phone: 1 },
   ],
+  'a losing lock adds its addendum, then uploads first after a restore': [
+    act(0, 'lockNote', 0),
+    act(1, 'lockNote', 0),
+    act(0, 'addAddendum', 0),
+    sync(0, 'requestLate'),
+    sync(1),
+    { kind: 'deliverLate', choice: 0 },
+    sync(1),
+    restore,
+  ],
   'the server is restored again between an upload and its pull': [
     restore,
     sync(0),

@@ -147,12 +147,13 @@ export function applyWrite(write, set, context, hooks) {
 
   // Saving the same values later is still the last write.
   if (changed || (accepted && standing.newer && !isImmutable(type, kept))) {
-    // "The stored stamp plus one" could name two versions, either side of a restore.
-    const overtakes =
-      accepted && write.origin && standing.stamp <= stored?.updatedAt;
+    // A superseded write's timestamp, or the stored one plus 1 ms, could identify
+    // a different version after a restore.
+    const usesCurrentTime =
+      write.origin && (!accepted || standing.stamp <= stored?.updatedAt);
     const updatedAt = stampAfter(
       stored,
-      overtakes ? context.now : Date.parse(standing.stamp),
+      usesCurrentTime ? context.now : Date.parse(standing.stamp),
     );
     set.put({
       type,
